@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+/** Every stable API error code with its HTTP status. The app translates the code. */
+export const ERROR_STATUSES = {
+  invalid_input: 400,
+  unauthorized: 401,
+  invalid_sign_in_code: 401,
+  not_found: 404,
+  payload_too_large: 413,
+  invalid_polygon: 422,
+  plot_limit_reached: 422,
+  rate_limited: 429,
+  internal_error: 500,
+  service_unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+/** `code` is any string, because an installed app can be older than the server. */
+export const errorBodySchema = z.object({ code: z.string(), message: z.string() });
+export type ErrorBody = z.infer<typeof errorBodySchema>;
+
+export function isErrorCode(code: string): code is ErrorCode {
+  return Object.hasOwn(ERROR_STATUSES, code);
+}

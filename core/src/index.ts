@@ -1,0 +1,5 @@
+export * from './accounts';
+export * from './common';
+export * from './forecast';
+export * from './geometry';
+export * from './plots';

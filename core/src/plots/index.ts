@@ -1,0 +1,2 @@
+export * from './plotGeometry';
+export * from './schemas';
