@@ -1,0 +1,48 @@
+import { DEFAULT_FORECAST_GRID_DEG } from '@dinfa/core';
+import { z } from 'zod';
+
+const originSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
+
+const proxyListSchema = z
+  .string()
+  .transform((list) => list.split(',').map((entry) => entry.trim()))
+  .pipe(
+    z.array(
+      z.union(
+        [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])],
+        'must list IP addresses, CIDR ranges, "loopback" or "uniquelocal"',
+      ),
+    ),
+  );
+
+const configSchema = z
+  .object({
+    DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+    PUBLIC_URL: originSchema,
+    SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+    MAIL_FROM: z.string().includes('@'),
+    OPEN_METEO_URL: originSchema,
+    OPEN_METEO_API_KEY: z.string().optional(),
+    FORECAST_GRID_DEG: z.coerce.number().min(0.001).max(1).default(DEFAULT_FORECAST_GRID_DEG),
+    PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+    HOST: z.string().default('0.0.0.0'),
+    TRUST_PROXY: proxyListSchema.optional(),
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
+  })
+  .refine((config) => !config.PUBLIC_URL.startsWith('https:') || config.TRUST_PROXY, {
+    path: ['TRUST_PROXY'],
+    message: "is required when PUBLIC_URL is https; set it to the reverse proxy's address",
+  });
+
+export type Config = z.infer<typeof configSchema>;
+
+/** Parses environment variables, treating an empty one as unset. The error names each variable. */
+export function parseConfig(environment: NodeJS.ProcessEnv): Config {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = configSchema.safeParse(variables, {
+    error: (issue) => (issue.input === undefined ? 'is required' : undefined),
+  });
+  if (result.success) return result.data;
+  const problems = result.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`);
+  throw new Error(`Invalid configuration. ${problems.join('; ')}`);
+}

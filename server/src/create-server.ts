@@ -1,0 +1,41 @@
+import 'reflect-metadata';
+import { MAX_JSON_BODY_BYTES, MINUTE_MS } from '@dinfa/core';
+import compression from '@fastify/compress';
+import { NestFactory } from '@nestjs/core';
+import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import { AppModule } from './app.module';
+import { migrateDatabase } from './database/migrate';
+import type { ServerDependencies } from './dependencies';
+import { ErrorFilter } from './http/error.filter';
+import { registerOpenApiRoute } from './http/openapi';
+import { registerRequestLog } from './http/request-log';
+import { createValidationPipe } from './http/validation';
+
+/** Long enough for a photo upload on a weak signal. */
+const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
+
+/** Migrates the database and builds the application. `startServer` makes it listen. */
+export async function createServer(
+  dependencies: ServerDependencies,
+): Promise<NestFastifyApplication> {
+  const { settings, logger } = dependencies;
+  await migrateDatabase(settings.databaseUrl, logger);
+
+  const adapter = new FastifyAdapter({
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: settings.trustedProxies,
+  });
+  const app = await NestFactory.create<NestFastifyApplication>(
+    AppModule.register(dependencies),
+    adapter,
+    { logger: ['error'], abortOnError: false },
+  );
+  app.useSecurityHeaders();
+  app.useGlobalPipes(createValidationPipe());
+  app.useGlobalFilters(new ErrorFilter(logger));
+  await app.register(compression, { encodings: ['gzip'], globalDecompression: false });
+  registerRequestLog(adapter.getInstance(), logger);
+  registerOpenApiRoute(app);
+  return app;
+}

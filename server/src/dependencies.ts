@@ -1,0 +1,25 @@
+import type { ValueProvider } from '@nestjs/common';
+import { Mailer } from './accounts/mailer';
+import { Clock } from './common/clock';
+import { Logger } from './common/logger';
+import { Settings } from './common/settings';
+import { WeatherSource } from './forecast/weather-source';
+
+/** What an entry point passes to `createServer`. Each abstract class is also an injection token. */
+export interface ServerDependencies {
+  settings: Settings;
+  clock: Clock;
+  logger: Logger;
+  mailer: Mailer;
+  weatherSource: WeatherSource;
+}
+
+export function createProviders(dependencies: ServerDependencies): ValueProvider[] {
+  return [
+    { provide: Settings, useValue: dependencies.settings },
+    { provide: Clock, useValue: dependencies.clock },
+    { provide: Logger, useValue: dependencies.logger },
+    { provide: Mailer, useValue: dependencies.mailer },
+    { provide: WeatherSource, useValue: dependencies.weatherSource },
+  ];
+}

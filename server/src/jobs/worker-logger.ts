@@ -1,0 +1,9 @@
+import { Logger as WorkerLogger } from 'graphile-worker';
+import type { Logger } from '../common/logger';
+
+/** graphile-worker reports every completed job at `info`. */
+const LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' } as const;
+
+export function createWorkerLogger(logger: Logger): WorkerLogger {
+  return new WorkerLogger((scope) => (level, message) => logger[LOG_LEVELS[level]](scope, message));
+}

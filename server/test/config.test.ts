@@ -1,0 +1,37 @@
+import { expect, it } from 'vitest';
+import { parseConfig } from '../src/config';
+
+const ENVIRONMENT = {
+  DATABASE_URL: 'postgres://localhost/dinfa',
+  PUBLIC_URL: 'http://localhost:3000/',
+  SMTP_URL: 'smtp://localhost:25',
+  MAIL_FROM: 'Dinfa <mail@dinfa.example>',
+  OPEN_METEO_URL: 'https://weather.example',
+};
+
+it('removes the trailing slash from an address', () => {
+  expect(parseConfig(ENVIRONMENT).PUBLIC_URL).toBe('http://localhost:3000');
+});
+
+it('uses the default for an empty variable', () => {
+  expect(parseConfig({ ...ENVIRONMENT, PORT: '' }).PORT).toBe(3000);
+});
+
+it.each(Object.keys(ENVIRONMENT))('names a missing %s', (name) => {
+  expect(() => parseConfig({ ...ENVIRONMENT, [name]: undefined })).toThrow(`${name}: is required`);
+});
+
+it.each([
+  ['PORT', 'eighty'],
+  ['OPEN_METEO_URL', 'weather.example'],
+  ['FORECAST_GRID_DEG', '0'],
+  ['TRUST_PROXY', 'true'],
+])('names %s when it is "%s"', (name, value) => {
+  expect(() => parseConfig({ ...ENVIRONMENT, [name]: value })).toThrow(name);
+});
+
+it('requires TRUST_PROXY when PUBLIC_URL is https', () => {
+  const environment = { ...ENVIRONMENT, PUBLIC_URL: 'https://api.dinfa.example' };
+
+  expect(() => parseConfig(environment)).toThrow('TRUST_PROXY');
+});

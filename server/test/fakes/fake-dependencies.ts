@@ -1,0 +1,25 @@
+import { DEFAULT_FORECAST_GRID_DEG } from '@dinfa/core';
+import type { Clock } from '../../src/common/clock';
+import { createLogger } from '../../src/common/logger';
+import { FakeMailer } from './fake-mailer';
+import { FakeWeatherSource } from './fake-weather-source';
+
+export function createFakeDependencies<TestClock extends Clock>(
+  databaseUrl: string,
+  clock: TestClock,
+) {
+  const logLines: string[] = [];
+  return {
+    settings: {
+      databaseUrl,
+      publicUrl: 'https://api.dinfa.example',
+      trustedProxies: ['loopback'],
+      forecastGridDeg: DEFAULT_FORECAST_GRID_DEG,
+    },
+    clock,
+    logLines,
+    logger: createLogger('debug', { write: (line) => logLines.push(line) }),
+    mailer: new FakeMailer(),
+    weatherSource: new FakeWeatherSource(clock),
+  };
+}
