@@ -1,0 +1,10 @@
+import type { TestServer } from '../../server/test/support/test-server';
+
+/** What an acceptance test can do on the server's side, outside the API. */
+export const commands = {
+  createSession: async (server: TestServer) => {
+    const { token, user } = await server.signIn();
+    return { token, user };
+  },
+  getSignInLink: (server: TestServer, email: string) => server.mailer.getLatestLink(email),
+};

@@ -1,0 +1,3 @@
+import { createBundleOptions } from '../../server/rolldown.config';
+
+export default createBundleOptions('acceptance/server/main.ts', '.build/acceptance');

@@ -1,0 +1,21 @@
+import * as Location from 'expo-location';
+import type { Geolocation, Position } from '../state/dependencies/geolocation';
+import { toPermissionState } from './permissions';
+
+const ACCURACIES = { approximate: Location.Accuracy.Balanced, precise: Location.Accuracy.Highest };
+
+function toPosition({ coords }: Location.LocationObject): Position {
+  return { lat: coords.latitude, lon: coords.longitude, accuracyM: coords.accuracy };
+}
+
+export const geolocation: Geolocation = {
+  getPermission: () => Location.getForegroundPermissionsAsync().then(toPermissionState),
+  requestPermission: () => Location.requestForegroundPermissionsAsync().then(toPermissionState),
+  getPosition: (precision) =>
+    Location.getCurrentPositionAsync({
+      accuracy: ACCURACIES[precision],
+      // The approximate position is requested on every foreground, where a dialog would loop.
+      mayShowUserSettingsDialog: precision === 'precise',
+      // The call rejects when location services are off or no provider has a fix.
+    }).then(toPosition, () => null),
+};

@@ -1,0 +1,30 @@
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import type { ReactNode } from 'react';
+import { useMessages } from '../../i18n/messages';
+import { plotMessages } from '../../i18n/plots';
+import { usePlots } from '../../state/plots/usePlots';
+import { CacheNotice } from '../../ui/feedback/QueryStates';
+import { IconButton } from '../../ui/IconButton';
+import { PlotCard } from '../../ui/plots/PlotCard';
+import { openNewPlot, PlotsEmptyState } from '../../ui/plots/PlotsEmptyState';
+import { ListScreen } from '../../ui/screen/ListScreen';
+import { ScreenHeader } from '../../ui/screen/ScreenHeader';
+
+export default function PlotsScreen(): ReactNode {
+  const messages = useMessages(plotMessages);
+  const { plots, query } = usePlots();
+  return (
+    <ListScreen
+      header={
+        <ScreenHeader title={messages.plots}>
+          <IconButton icon={PlusIcon} label={messages.newPlot} onPress={openNewPlot} />
+        </ScreenHeader>
+      }
+      data={plots}
+      renderItem={({ item }) => <PlotCard plot={item} />}
+      ListHeaderComponent={<CacheNotice query={query} />}
+      ListEmptyComponent={PlotsEmptyState}
+      onRefresh={query.isEnabled ? query.refetch : undefined}
+    />
+  );
+}

@@ -1,0 +1,7 @@
+import { createNativeDependencies } from './adapters/createNativeDependencies';
+import { registerApp } from './registerApp';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the bundle is built');
+
+registerApp(createNativeDependencies(apiUrl));

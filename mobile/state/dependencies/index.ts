@@ -1,0 +1,34 @@
+import type { Language } from '@dinfa/core';
+import type { ComponentType } from 'react';
+import type { Api } from '../../api/createApi';
+import type { Credentials } from '../../api/httpClient';
+import type { Geolocation } from './geolocation';
+import type { MapProps } from './map';
+import type { KeyValueStorage, ValueStorage } from './storage';
+
+export interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+}
+
+export interface CrashReporter {
+  recordError: (error: unknown) => void;
+}
+
+/** Everything that differs between the phone, the browser preview and tests. */
+export interface AppDependencies {
+  createApi: (credentials: Credentials | null) => Api;
+  storage: KeyValueStorage;
+  secureStorage: ValueStorage;
+  geolocation: Geolocation;
+  crashReporter: CrashReporter;
+  MapView: ComponentType<MapProps>;
+  deviceLanguage: Language;
+  createId: () => string;
+  /** Calls `listener` with the current state and on each change. Returns the unsubscriber. */
+  subscribeToConnectivity: (listener: (isOnline: boolean) => void) => () => void;
+  /** Asks before a destructive action. */
+  confirmAction: (confirmation: Confirmation) => Promise<boolean>;
+}

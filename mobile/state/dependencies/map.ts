@@ -1,0 +1,36 @@
+import type { LatLon, Region } from '@dinfa/core';
+
+export type MarkerKind = 'pin' | 'vertex' | 'selectedVertex' | 'midpoint';
+
+export interface MapMarker extends LatLon {
+  id: string;
+  kind: MarkerKind;
+  accessibilityLabel: string;
+  isDraggable?: boolean;
+}
+
+export interface MapShape {
+  id: string;
+  kind: 'polygon' | 'line' | 'invalidEdge';
+  points: readonly LatLon[];
+}
+
+export interface MarkerHandlers {
+  onMarkerPress?: (markerId: string) => void;
+  onMarkerDrag?: (markerId: string, point: LatLon) => void;
+  onMarkerDragEnd?: (markerId: string, point: LatLon) => void;
+}
+
+/** A map fills its parent. */
+export interface MapProps extends MarkerHandlers {
+  /** The camera moves to this region whenever the object changes. */
+  focusRegion: Region;
+  baseLayer: 'hybrid' | 'standard';
+  accessibilityLabel: string;
+  markers?: readonly MapMarker[];
+  shapes?: readonly MapShape[];
+  /** Turns gestures off, for a map inside a scroll view. */
+  isStatic?: boolean;
+  onPress?: (point: LatLon) => void;
+  onRegionChange?: (visibleRegion: Region) => void;
+}

@@ -1,0 +1,67 @@
+import type { Api } from '../../../api/createApi';
+import { ApiError, NetworkError } from '../../../api/errors';
+import type { Credentials } from '../../../api/httpClient';
+import type { FakeNetwork } from '../FakeNetwork';
+import { FakeAccounts } from './FakeAccounts';
+import { FakeForecast } from './FakeForecast';
+import { FakePlots } from './FakePlots';
+
+function mapValues(object: object, mapValue: (value: any, key: string) => unknown) {
+  return Object.fromEntries(
+    Object.entries(object).map(([key, value]) => [key, mapValue(value, key)]),
+  );
+}
+
+/** An in-memory stand-in for the server, behind the API client's interface. */
+export class FakeBackend {
+  readonly accounts = new FakeAccounts();
+  readonly forecast = new FakeForecast();
+  readonly plots = new FakePlots();
+
+  /** The names of the API methods that reached the backend, in order. */
+  readonly calls: string[] = [];
+  /** Errors to throw, by API method name. */
+  readonly failures: Record<string, Error | undefined> = {};
+  /** Applies each request and then fails it, as when a response is lost. */
+  isLosingResponses = false;
+
+  constructor(private readonly network: FakeNetwork) {}
+
+  createApi = (credentials: Credentials | null): Api => {
+    const userId = this.accounts.userIdsByToken.get(credentials?.token);
+    const api: Api = {
+      accounts: this.accounts.createApi(userId, credentials?.token),
+      forecast: this.forecast.createApi(),
+      plots: this.plots.createApi(userId),
+    };
+    return mapValues(api, (methods) =>
+      mapValues(
+        methods,
+        (method, name) =>
+          (...args) =>
+            this.handleCall(name, credentials, () => method(...args)),
+      ),
+    );
+  };
+
+  countCalls(methodName: string) {
+    return this.calls.filter((name) => name === methodName).length;
+  }
+
+  private async handleCall(
+    name: string,
+    credentials: Credentials | null,
+    runMethod: () => unknown,
+  ) {
+    if (!this.network.isOnline) throw new NetworkError('FakeNetwork is offline');
+    this.calls.push(name);
+    if (this.failures[name]) throw this.failures[name];
+    if (credentials && !this.accounts.userIdsByToken.has(credentials.token)) {
+      await Promise.resolve().then(credentials.onRejected);
+      throw new ApiError(401, 'unauthorized', 'The token is unknown');
+    }
+    const result = await runMethod();
+    if (this.isLosingResponses) throw new NetworkError('The response was lost');
+    return result === undefined ? undefined : JSON.parse(JSON.stringify(result));
+  }
+}

@@ -1,0 +1,67 @@
+import { getUpcomingHours, summarizeDays } from '@dinfa/core';
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { useMemo, type ReactNode } from 'react';
+import { forecastMessages } from '../../i18n/forecast';
+import { useMessages } from '../../i18n/messages';
+import { formatNumber } from '../../i18n/numbers';
+import { useForecast } from '../../state/forecast/useForecast';
+import { useCurrentPosition } from '../../state/location/useCurrentPosition';
+import type { ForecastLocation } from '../../state/location/useSelectedLocation';
+import { useIsOffline } from '../../state/queries/useIsOffline';
+import { useNow } from '../../state/useNow';
+import { Notice } from '../feedback/Notice';
+import { CacheNotice, QueryFallback } from '../feedback/QueryStates';
+import { Screen } from '../screen/Screen';
+import { CurrentWeatherCard } from './CurrentWeatherCard';
+import { ForecastAttribution } from './ForecastAttribution';
+import { ForecastHeader } from './ForecastHeader';
+import { HourlyForecastList } from './HourlyForecastList';
+import { WeekCard } from './WeekCard';
+
+export const FORECAST_SKELETON_HEIGHTS = [180, 270, 240];
+
+export function ForecastPage({ location }: { location: ForecastLocation }): ReactNode {
+  const messages = useMessages(forecastMessages);
+  const now = useNow();
+  const { refreshPosition } = useCurrentPosition();
+  const { forecast, nearbyDistanceM = 0, query } = useForecast(location);
+  const isOffline = useIsOffline(query.error);
+  const hours = useMemo(() => getUpcomingHours(forecast?.hours ?? [], now), [forecast, now]);
+  const days = useMemo(() => (forecast ? summarizeDays(forecast, now) : []), [forecast, now]);
+  const [currentHour] = hours;
+
+  const refreshForecast = (): Promise<unknown> => {
+    void refreshPosition();
+    return query.refetch();
+  };
+
+  return (
+    <Screen header={<ForecastHeader location={location} />} onRefresh={refreshForecast}>
+      {forecast && currentHour ? (
+        <>
+          <CacheNotice query={query} updatedAt={forecast.fetchedAt} />
+          {query.isError && nearbyDistanceM > 0 && (
+            <Notice
+              icon={MapPinIcon}
+              message={messages.nearbyNotice(formatNumber(nearbyDistanceM / 1000, 1))}
+            />
+          )}
+          <CurrentWeatherCard hour={currentHour} today={days[0]} />
+          <HourlyForecastList hours={hours} timeZone={forecast.timeZone} />
+          <WeekCard days={days} hours={hours} timeZone={forecast.timeZone} />
+          <ForecastAttribution forecast={forecast} />
+        </>
+      ) : (
+        <QueryFallback
+          query={query}
+          skeletonHeights={FORECAST_SKELETON_HEIGHTS}
+          failure={
+            isOffline
+              ? { title: messages.noForecastOffline, message: messages.noForecastHint }
+              : undefined
+          }
+        />
+      )}
+    </Screen>
+  );
+}

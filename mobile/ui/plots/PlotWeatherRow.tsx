@@ -1,0 +1,61 @@
+import { summarizeDays } from '@dinfa/core';
+import { router } from 'expo-router';
+import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { forecastMessages } from '../../i18n/forecast';
+import { useMessages } from '../../i18n/messages';
+import { formatRain, formatTemperature } from '../../i18n/numbers';
+import { plotMessages } from '../../i18n/plots';
+import { unitMessages } from '../../i18n/units';
+import { useForecast } from '../../state/forecast/useForecast';
+import { toPlotLocation, useSelectLocation } from '../../state/location/useSelectedLocation';
+import type { ListedPlot } from '../../state/plots/plotWrites';
+import { useNow } from '../../state/useNow';
+import { spacing } from '../../theme';
+import { WeatherIcon } from '../forecast/WeatherIcon';
+import { Icon } from '../Icon';
+import { Column, Row } from '../Layout';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+/** Today's weather on a plot. A press opens the plot's forecast. */
+export function PlotWeatherRow({ plot }: { plot: ListedPlot }): ReactNode {
+  const messages = useMessages(forecastMessages);
+  const units = useMessages(unitMessages);
+  const hint = useMessages(plotMessages).showForecast(plot.name);
+  const selectLocation = useSelectLocation();
+  const now = useNow();
+  const { forecast } = useForecast(toPlotLocation(plot));
+  const today = useMemo(() => forecast && summarizeDays(forecast, now)[0], [forecast, now]);
+
+  const openForecast = (): void => {
+    selectLocation({ kind: 'plot', plotId: plot.id });
+    if (router.canDismiss()) router.dismissAll();
+    router.navigate('/');
+  };
+
+  return (
+    <Touchable accessibilityHint={hint} onPress={openForecast} style={styles.row}>
+      <Row gap="sm">
+        <WeatherIcon condition={today?.condition ?? null} size={26} />
+        <Text variant="rowValue" color="high" isCompact>
+          {formatTemperature(today?.highC ?? null)}
+        </Text>
+        <Text variant="rowValue" color="low" isCompact>
+          {formatTemperature(today?.lowC ?? null)}
+        </Text>
+        <Column align="flex-end" isFlexible>
+          <Text variant="label" color="rain">
+            {messages.rainToday} {formatRain(today?.rainMm ?? null)} {units.mm}
+          </Text>
+        </Column>
+        <Icon glyph={CaretRightIcon} size={16} weight="bold" />
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, gap: spacing.sm },
+});

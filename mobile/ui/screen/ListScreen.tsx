@@ -1,0 +1,46 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import { ScreenFrame, useContentStyle, type ScreenFrameProps } from './Screen';
+import { useRefreshControl } from './useRefreshControl';
+
+/** By default FlashList keeps the old first item in view, which hides one that is added above it. */
+const CONTENT_POSITION = { disabled: true };
+
+interface Props<Item>
+  extends Omit<FlashListProps<Item>, 'onRefresh'>, Omit<ScreenFrameProps, 'children'> {
+  onRefresh?: () => Promise<unknown>;
+}
+
+function CardGap(): ReactNode {
+  return <View style={styles.cardGap} />;
+}
+
+/** A page with one virtualized column of cards. */
+export function ListScreen<Item extends { id: string }>({
+  header,
+  footer,
+  onRefresh,
+  ...listProps
+}: Props<Item>): ReactNode {
+  return (
+    <ScreenFrame header={header} footer={footer}>
+      <FlashList
+        contentContainerStyle={useContentStyle()}
+        keyExtractor={(item) => item.id}
+        ItemSeparatorComponent={CardGap}
+        ListHeaderComponentStyle={styles.listHeader}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={CONTENT_POSITION}
+        refreshControl={useRefreshControl(onRefresh)}
+        {...listProps}
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  cardGap: { height: spacing.cardGap },
+  listHeader: { gap: spacing.cardGap, paddingBottom: spacing.sm },
+});
