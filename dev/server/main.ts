@@ -1,0 +1,39 @@
+import { DEFAULT_FORECAST_GRID_DEG } from '@dinfa/core';
+import { systemClock } from '../../server/src/common/clock';
+import { exitWithError } from '../../server/src/common/exit';
+import { createLogger } from '../../server/src/common/logger';
+import { createServer } from '../../server/src/create-server';
+import { OpenMeteoSource } from '../../server/src/forecast/open-meteo-source';
+import { startServer } from '../../server/src/start-server';
+import { DEV_DATABASE_URL } from '../databases';
+import { findLanAddress } from '../lan-address';
+import { demoWeatherSource } from './demo-weather-source';
+import { printingMailer } from './printing-mailer';
+import { seedDatabase } from './seeds';
+
+const { PORT, OPEN_METEO_URL, OPEN_METEO_API_KEY } = process.env;
+const publicUrl = process.env.PUBLIC_URL || `http://${findLanAddress()}:${PORT}`;
+
+try {
+  const app = await createServer({
+    settings: {
+      databaseUrl: DEV_DATABASE_URL,
+      publicUrl,
+      trustedProxies: [],
+      forecastGridDeg: DEFAULT_FORECAST_GRID_DEG,
+    },
+    clock: systemClock,
+    logger: createLogger('warn'),
+    mailer: printingMailer,
+    weatherSource: OPEN_METEO_URL
+      ? new OpenMeteoSource({ origin: OPEN_METEO_URL, apiKey: OPEN_METEO_API_KEY })
+      : demoWeatherSource,
+  });
+  // The browser preview is served from another port.
+  app.enableCors({ methods: '*' });
+  await app.init();
+  await seedDatabase(app);
+  await startServer(app, { host: process.env.HOST || '0.0.0.0', port: Number(PORT) });
+} catch (error) {
+  exitWithError(error);
+}
