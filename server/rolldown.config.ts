@@ -23,4 +23,4 @@ export function createBundleOptions(input: InputOption, outputDirectory: string)
   };
 }
 
-export default createBundleOptions({ main: 'src/main.ts' }, 'dist');
+export default createBundleOptions({ main: 'src/main.ts', admin: 'src/admin/main.ts' }, 'dist');

@@ -1,8 +1,12 @@
 import { createApi } from '@dinfa/mobile/api/createApi';
 import { registerApp } from '@dinfa/mobile/registerApp';
 import { browserStorage } from './browserStorage';
+import { previewDocumentPicker } from './previewDocumentPicker';
 import { previewGeolocation } from './previewGeolocation';
 import { PreviewMap } from './PreviewMap';
+import { previewPhotos } from './previewPhotos';
+import { previewQrScanner } from './previewQrScanner';
+import { previewSharing } from './previewSharing';
 
 const apiUrl = `http://${location.hostname}:${process.env.EXPO_PUBLIC_API_PORT}`;
 
@@ -21,8 +25,14 @@ registerApp({
   secureStorage: browserStorage,
   geolocation: previewGeolocation,
   crashReporter: { recordError: console.error },
+  sharing: previewSharing,
+  documentPicker: previewDocumentPicker,
+  photos: previewPhotos,
+  qrScanner: previewQrScanner,
   MapView: PreviewMap,
   deviceLanguage: navigator.language.startsWith('th') ? 'th' : 'en',
+  playHapticTap: async () => {},
+  setKeepAwake: async () => {},
   createId: () => crypto.randomUUID(),
   subscribeToConnectivity,
   confirmAction: async ({ title, message }) => confirm(`${title}\n\n${message}`),

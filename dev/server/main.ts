@@ -7,9 +7,12 @@ import { OpenMeteoSource } from '../../server/src/forecast/open-meteo-source';
 import { startServer } from '../../server/src/start-server';
 import { DEV_DATABASE_URL } from '../databases';
 import { findLanAddress } from '../lan-address';
+import { createDevSatelliteSource } from './demo-satellite-source';
 import { demoWeatherSource } from './demo-weather-source';
+import { createDevMediaStorage } from './dev-media-storage';
 import { printingMailer } from './printing-mailer';
 import { seedDatabase } from './seeds';
+import { startStationSimulator } from './station-simulator';
 
 const { PORT, OPEN_METEO_URL, OPEN_METEO_API_KEY } = process.env;
 const publicUrl = process.env.PUBLIC_URL || `http://${findLanAddress()}:${PORT}`;
@@ -25,6 +28,8 @@ try {
     clock: systemClock,
     logger: createLogger('warn'),
     mailer: printingMailer,
+    satelliteSource: createDevSatelliteSource(),
+    mediaStorage: createDevMediaStorage(),
     weatherSource: OPEN_METEO_URL
       ? new OpenMeteoSource({ origin: OPEN_METEO_URL, apiKey: OPEN_METEO_API_KEY })
       : demoWeatherSource,
@@ -34,6 +39,7 @@ try {
   await app.init();
   await seedDatabase(app);
   await startServer(app, { host: process.env.HOST || '0.0.0.0', port: Number(PORT) });
+  startStationSimulator(`http://127.0.0.1:${PORT}`);
 } catch (error) {
   exitWithError(error);
 }

@@ -1,14 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addEventListener as addNetInfoListener } from '@react-native-community/netinfo';
 import { randomUUID } from 'expo-crypto';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import { createApi } from '../api/createApi';
 import type { AppDependencies } from '../state/dependencies';
 import { confirmAction } from './confirmAction';
 import { crashReporter } from './crashReporter';
+import { documentPicker } from './documentPicker';
 import { geolocation } from './geolocation';
 import { GoogleMap } from './map/GoogleMap';
+import { photos } from './photos';
+import { qrScanner } from './qrScanner';
 import { secureStorage } from './secureStorage';
+import { sharing } from './sharing';
 
 export function createNativeDependencies(apiUrl: string): AppDependencies {
   return {
@@ -17,8 +23,14 @@ export function createNativeDependencies(apiUrl: string): AppDependencies {
     secureStorage,
     geolocation,
     crashReporter,
+    sharing,
+    documentPicker,
+    photos,
+    qrScanner,
     MapView: GoogleMap,
     deviceLanguage: getLocales()[0].languageCode === 'th' ? 'th' : 'en',
+    playHapticTap: () => impactAsync(ImpactFeedbackStyle.Light),
+    setKeepAwake: (isEnabled) => (isEnabled ? activateKeepAwakeAsync() : deactivateKeepAwake()),
     createId: randomUUID,
     // An unknown state counts as online: a request is the better test.
     subscribeToConnectivity: (listener) =>

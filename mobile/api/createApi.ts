@@ -1,12 +1,20 @@
 import { createAccountsApi, type AccountsApi } from './accounts';
+import { createCommunityApi, type CommunityApi } from './community';
 import { createForecastApi, type ForecastApi } from './forecast';
 import { HttpClient, type Credentials } from './httpClient';
+import { createMeasurementsApi, type MeasurementsApi } from './measurements';
 import { createPlotsApi, type PlotsApi } from './plots';
+import { createSatelliteApi, type SatelliteApi } from './satellite';
+import { createStationsApi, type StationsApi } from './stations';
 
 export interface Api {
   accounts: AccountsApi;
   forecast: ForecastApi;
   plots: PlotsApi;
+  stations: StationsApi;
+  community: CommunityApi;
+  satellite: SatelliteApi;
+  measurements: MeasurementsApi;
 }
 
 /** Creates a client for one session, or for a guest when `credentials` is null. */
@@ -16,5 +24,9 @@ export function createApi(apiUrl: string, credentials: Credentials | null): Api 
     accounts: createAccountsApi(http),
     forecast: createForecastApi(http),
     plots: createPlotsApi(http),
+    stations: createStationsApi(http),
+    community: createCommunityApi(http),
+    satellite: createSatelliteApi(http),
+    measurements: createMeasurementsApi(http),
   };
 }

@@ -33,7 +33,13 @@ export const commonMessages = defineMessages({
       ambiguousComma: 'Use a point for decimals, such as 1.5.',
       notNumeric: 'Use digits only, such as 12 or 1.5.',
     } satisfies Record<TypedNumberError, string>,
-    tabs: { index: 'Forecast', land: 'Land', profile: 'Profile' },
+    tabs: {
+      index: 'Forecast',
+      land: 'Land',
+      community: 'Community',
+      stations: 'Stations',
+      profile: 'Profile',
+    },
   },
   th: {
     appName: 'ดินฟ้า',
@@ -60,6 +66,6 @@ export const commonMessages = defineMessages({
       ambiguousComma: 'ใช้จุดสำหรับทศนิยม เช่น 1.5',
       notNumeric: 'ใส่เฉพาะตัวเลข เช่น 12 หรือ 1.5',
     },
-    tabs: { index: 'อากาศ', land: 'ที่ดิน', profile: 'โปรไฟล์' },
+    tabs: { index: 'อากาศ', land: 'ที่ดิน', community: 'ชุมชน', stations: 'สถานี', profile: 'โปรไฟล์' },
   },
 });

@@ -1,12 +1,16 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { AccountsModule } from './accounts/accounts.module';
+import { CommunityModule } from './community/community.module';
 import { DatabaseModule } from './database/database.module';
 import { createProviders, type ServerDependencies } from './dependencies';
 import { ForecastModule } from './forecast/forecast.module';
 import { HealthModule } from './health/health.module';
 import { JobsModule } from './jobs/jobs.module';
+import { MeasurementsModule } from './measurements/measurements.module';
 import { PlotsModule } from './plots/plots.module';
 import { RateLimitsModule } from './rate-limits/rate-limits.module';
+import { SatelliteModule } from './satellite/satellite.module';
+import { StationsModule } from './stations/stations.module';
 
 @Module({
   imports: [
@@ -17,6 +21,10 @@ import { RateLimitsModule } from './rate-limits/rate-limits.module';
     AccountsModule,
     ForecastModule,
     PlotsModule,
+    StationsModule,
+    CommunityModule,
+    SatelliteModule,
+    MeasurementsModule,
   ],
 })
 export class AppModule {

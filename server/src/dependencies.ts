@@ -4,6 +4,8 @@ import { Clock } from './common/clock';
 import { Logger } from './common/logger';
 import { Settings } from './common/settings';
 import { WeatherSource } from './forecast/weather-source';
+import { MediaStorage } from './media/media-storage';
+import { SatelliteSource } from './satellite/satellite-source';
 
 /** What an entry point passes to `createServer`. Each abstract class is also an injection token. */
 export interface ServerDependencies {
@@ -12,6 +14,8 @@ export interface ServerDependencies {
   logger: Logger;
   mailer: Mailer;
   weatherSource: WeatherSource;
+  mediaStorage: MediaStorage;
+  satelliteSource: SatelliteSource;
 }
 
 export function createProviders(dependencies: ServerDependencies): ValueProvider[] {
@@ -21,5 +25,7 @@ export function createProviders(dependencies: ServerDependencies): ValueProvider
     { provide: Logger, useValue: dependencies.logger },
     { provide: Mailer, useValue: dependencies.mailer },
     { provide: WeatherSource, useValue: dependencies.weatherSource },
+    { provide: MediaStorage, useValue: dependencies.mediaStorage },
+    { provide: SatelliteSource, useValue: dependencies.satelliteSource },
   ];
 }

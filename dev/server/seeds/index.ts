@@ -3,7 +3,9 @@ import type { INestApplicationContext } from '@nestjs/common';
 import { accounts, users } from '../../../server/src/accounts/accounts.tables';
 import { Database } from '../../../server/src/database/database';
 import { DEMO_USERS } from '../../demo';
+import { seedCommunity } from './community';
 import { seedPlots } from './plots';
+import { seedStations } from './stations';
 
 export interface SeedContext {
   app: INestApplicationContext;
@@ -28,4 +30,6 @@ export async function seedDatabase(app: INestApplicationContext): Promise<void> 
 
   const context = { app, userIds };
   await seedPlots(context);
+  await seedStations(context);
+  await seedCommunity(context);
 }

@@ -1,8 +1,10 @@
 import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
+import { CellTowerIcon } from 'phosphor-react-native/src/icons/CellTower';
 import { CloudSunIcon } from 'phosphor-react-native/src/icons/CloudSun';
 import { MapTrifoldIcon } from 'phosphor-react-native/src/icons/MapTrifold';
 import { UserCircleIcon } from 'phosphor-react-native/src/icons/UserCircle';
+import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import type { ReactNode } from 'react';
 import { commonMessages } from '../../i18n/common';
 import { useMessages } from '../../i18n/messages';
@@ -14,6 +16,8 @@ import { TabBarClearanceContext } from '../../ui/screen/Screen';
 const TABS = [
   { routeName: 'index', icon: CloudSunIcon },
   { routeName: 'land', icon: MapTrifoldIcon },
+  { routeName: 'community', icon: UsersThreeIcon },
+  { routeName: 'stations', icon: CellTowerIcon },
   { routeName: 'profile', icon: UserCircleIcon },
 ] as const;
 

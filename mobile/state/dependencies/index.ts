@@ -2,8 +2,12 @@ import type { Language } from '@dinfa/core';
 import type { ComponentType } from 'react';
 import type { Api } from '../../api/createApi';
 import type { Credentials } from '../../api/httpClient';
+import type { DocumentPicker } from './documentPicker';
 import type { Geolocation } from './geolocation';
 import type { MapProps } from './map';
+import type { Photos } from './photos';
+import type { QrScanner } from './qrScanner';
+import type { Sharing } from './sharing';
 import type { KeyValueStorage, ValueStorage } from './storage';
 
 export interface Confirmation {
@@ -24,8 +28,15 @@ export interface AppDependencies {
   secureStorage: ValueStorage;
   geolocation: Geolocation;
   crashReporter: CrashReporter;
+  sharing: Sharing;
+  documentPicker: DocumentPicker;
+  photos: Photos;
+  qrScanner: QrScanner;
   MapView: ComponentType<MapProps>;
   deviceLanguage: Language;
+  playHapticTap: () => Promise<void>;
+  /** Stops the screen from locking while `isEnabled` is true. */
+  setKeepAwake: (isEnabled: boolean) => Promise<void>;
   createId: () => string;
   /** Calls `listener` with the current state and on each change. Returns the unsubscriber. */
   subscribeToConnectivity: (listener: (isOnline: boolean) => void) => () => void;

@@ -9,6 +9,18 @@ export const QUERY_STORAGE_BUDGETS = {
   plots: 1000 * KILOBYTE,
   position: 0,
   user: 10 * KILOBYTE,
+  measurements: 500 * KILOBYTE,
+  alertRules: 400 * KILOBYTE,
+  alertEvents: 100 * KILOBYTE,
+  notifications: KILOBYTE,
+  satelliteFrames: 0,
+  feed: 300 * KILOBYTE,
+  post: 50 * KILOBYTE,
+  comments: 100 * KILOBYTE,
+  member: 20 * KILOBYTE,
+  stations: 100 * KILOBYTE,
+  readings: 400 * KILOBYTE,
+  cameraPermission: 0,
 };
 
 export type QueryName = keyof typeof QUERY_STORAGE_BUDGETS;

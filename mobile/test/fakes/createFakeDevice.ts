@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { FakeDocumentPicker } from './FakeDocumentPicker';
 import { FakeGeolocation } from './FakeGeolocation';
 import { FakeMap } from './FakeMap';
 import { FakeNetwork } from './FakeNetwork';
+import { FakePhotos } from './FakePhotos';
+import { FakeQrScanner } from './FakeQrScanner';
 import { FakeStorage } from './FakeStorage';
 
 /** Every app dependency except the API client. */
@@ -14,6 +17,12 @@ export function createFakeDevice() {
     secureStorage: new FakeStorage(),
     geolocation: new FakeGeolocation(),
     crashReporter: { recordError: jest.fn() },
+    documentPicker: new FakeDocumentPicker(),
+    photos: new FakePhotos(),
+    qrScanner: new FakeQrScanner(),
+    sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
+    playHapticTap: jest.fn(async () => {}),
+    setKeepAwake: jest.fn(async () => {}),
     MapView: FakeMap,
     deviceLanguage: 'en',
     createId: randomUUID,

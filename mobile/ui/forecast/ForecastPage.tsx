@@ -11,6 +11,7 @@ import { useIsOffline } from '../../state/queries/useIsOffline';
 import { useNow } from '../../state/useNow';
 import { Notice } from '../feedback/Notice';
 import { CacheNotice, QueryFallback } from '../feedback/QueryStates';
+import { SatelliteCard } from '../satellite/SatelliteCard';
 import { Screen } from '../screen/Screen';
 import { CurrentWeatherCard } from './CurrentWeatherCard';
 import { ForecastAttribution } from './ForecastAttribution';
@@ -49,6 +50,7 @@ export function ForecastPage({ location }: { location: ForecastLocation }): Reac
           <CurrentWeatherCard hour={currentHour} today={days[0]} />
           <HourlyForecastList hours={hours} timeZone={forecast.timeZone} />
           <WeekCard days={days} hours={hours} timeZone={forecast.timeZone} />
+          <SatelliteCard location={location} />
           <ForecastAttribution forecast={forecast} />
         </>
       ) : (

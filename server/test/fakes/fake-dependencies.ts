@@ -2,6 +2,8 @@ import { DEFAULT_FORECAST_GRID_DEG } from '@dinfa/core';
 import type { Clock } from '../../src/common/clock';
 import { createLogger } from '../../src/common/logger';
 import { FakeMailer } from './fake-mailer';
+import { FakeMediaStorage } from './fake-media-storage';
+import { FakeSatelliteSource } from './fake-satellite-source';
 import { FakeWeatherSource } from './fake-weather-source';
 
 export function createFakeDependencies<TestClock extends Clock>(
@@ -20,6 +22,8 @@ export function createFakeDependencies<TestClock extends Clock>(
     logLines,
     logger: createLogger('debug', { write: (line) => logLines.push(line) }),
     mailer: new FakeMailer(),
+    satelliteSource: new FakeSatelliteSource(clock),
+    mediaStorage: new FakeMediaStorage(),
     weatherSource: new FakeWeatherSource(clock),
   };
 }

@@ -3,8 +3,12 @@ import { ApiError, NetworkError } from '../../../api/errors';
 import type { Credentials } from '../../../api/httpClient';
 import type { FakeNetwork } from '../FakeNetwork';
 import { FakeAccounts } from './FakeAccounts';
+import { FakeCommunity } from './FakeCommunity';
 import { FakeForecast } from './FakeForecast';
+import { FakeMeasurements } from './FakeMeasurements';
 import { FakePlots } from './FakePlots';
+import { FakeSatellite } from './FakeSatellite';
+import { FakeStations } from './FakeStations';
 
 function mapValues(object: object, mapValue: (value: any, key: string) => unknown) {
   return Object.fromEntries(
@@ -17,6 +21,10 @@ export class FakeBackend {
   readonly accounts = new FakeAccounts();
   readonly forecast = new FakeForecast();
   readonly plots = new FakePlots();
+  readonly stations = new FakeStations();
+  readonly community = new FakeCommunity(this.accounts);
+  readonly satellite = new FakeSatellite();
+  readonly measurements = new FakeMeasurements();
 
   /** The names of the API methods that reached the backend, in order. */
   readonly calls: string[] = [];
@@ -33,6 +41,10 @@ export class FakeBackend {
       accounts: this.accounts.createApi(userId, credentials?.token),
       forecast: this.forecast.createApi(),
       plots: this.plots.createApi(userId),
+      stations: this.stations.createApi(userId),
+      community: this.community.createApi(userId),
+      satellite: this.satellite.createApi(),
+      measurements: this.measurements.createApi(userId),
     };
     return mapValues(api, (methods) =>
       mapValues(

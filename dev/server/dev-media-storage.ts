@@ -1,0 +1,3 @@
+export function createDevMediaStorage(): object {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { SeedContext } from '.';
+
+export const seedCommunity: (context: SeedContext) => Promise<void> = async () => {};

@@ -1,0 +1,3 @@
+import type { SeedContext } from '.';
+
+export const seedStations: (context: SeedContext) => Promise<void> = async () => {};

@@ -1,0 +1,1 @@
+export const startStationSimulator: (apiUrl: string) => void = () => {};

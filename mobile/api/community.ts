@@ -1,0 +1,5 @@
+import type { HttpClient } from './httpClient';
+
+export type CommunityApi = object;
+
+export const createCommunityApi: (http: HttpClient) => CommunityApi = () => ({});

@@ -1,0 +1,5 @@
+import type { HttpClient } from './httpClient';
+
+export type MeasurementsApi = object;
+
+export const createMeasurementsApi: (http: HttpClient) => MeasurementsApi = () => ({});

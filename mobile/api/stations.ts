@@ -1,0 +1,5 @@
+import type { HttpClient } from './httpClient';
+
+export type StationsApi = object;
+
+export const createStationsApi: (http: HttpClient) => StationsApi = () => ({});

@@ -1,0 +1,5 @@
+export class FakeCommunity {
+  createApi() {
+    return {};
+  }
+}

@@ -1,0 +1,5 @@
+export class FakeMeasurements {
+  createApi() {
+    return {};
+  }
+}

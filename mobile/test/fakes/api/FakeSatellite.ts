@@ -1,0 +1,5 @@
+export class FakeSatellite {
+  createApi() {
+    return {};
+  }
+}

@@ -1,0 +1,5 @@
+export class FakeStations {
+  createApi() {
+    return {};
+  }
+}

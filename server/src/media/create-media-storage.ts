@@ -1,0 +1,3 @@
+import type { Config } from '../config';
+
+export const createMediaStorage: (config: Config) => object = () => ({});

@@ -1,0 +1,3 @@
+export class GibsSource {
+  constructor(readonly options: { origin: string }) {}
+}
