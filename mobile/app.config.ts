@@ -19,6 +19,9 @@ const config: ExpoConfig = {
     'expo-localization',
     'expo-location',
     'expo-secure-store',
+    'expo-notifications',
+    ['expo-image-picker', { microphonePermission: false }],
+    ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
     [
       'expo-splash-screen',
       {

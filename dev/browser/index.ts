@@ -4,6 +4,7 @@ import { browserStorage } from './browserStorage';
 import { previewDocumentPicker } from './previewDocumentPicker';
 import { previewGeolocation } from './previewGeolocation';
 import { PreviewMap } from './PreviewMap';
+import { previewNotifications } from './previewNotifications';
 import { previewPhotos } from './previewPhotos';
 import { previewQrScanner } from './previewQrScanner';
 import { previewSharing } from './previewSharing';
@@ -24,6 +25,7 @@ registerApp({
   storage: browserStorage,
   secureStorage: browserStorage,
   geolocation: previewGeolocation,
+  notifications: previewNotifications,
   crashReporter: { recordError: console.error },
   sharing: previewSharing,
   documentPicker: previewDocumentPicker,

@@ -3,8 +3,8 @@ import type { WeatherSource } from '../../server/src/forecast/weather-source';
 import { sampleNoise } from './noise';
 
 const THAI_UTC_OFFSET_HOURS = 7;
-/** Storm strength by day: a dry spell, then a wet one, so that every week shows both. */
-const DAILY_STORM_STRENGTHS = [0, 0, 0.1, 0.45, 1, 0.65, 0.2];
+/** Storm strength by day, so that every week has both storms and a dry spell. */
+const DAILY_STORM_STRENGTHS = [0.1, 0.45, 1, 0.2, 0, 0, 0.7];
 
 function selectWeatherCode(rainMm: number, cloudCover: number): number {
   if (rainMm >= 7) return 95;

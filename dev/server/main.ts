@@ -11,6 +11,7 @@ import { createDevSatelliteSource } from './demo-satellite-source';
 import { demoWeatherSource } from './demo-weather-source';
 import { createDevMediaStorage } from './dev-media-storage';
 import { printingMailer } from './printing-mailer';
+import { printingPushSender } from './printing-push-sender';
 import { seedDatabase } from './seeds';
 import { startStationSimulator } from './station-simulator';
 
@@ -28,6 +29,7 @@ try {
     clock: systemClock,
     logger: createLogger('warn'),
     mailer: printingMailer,
+    pushSenderFactory: { createSender: () => printingPushSender },
     satelliteSource: createDevSatelliteSource(),
     mediaStorage: createDevMediaStorage(),
     weatherSource: OPEN_METEO_URL
@@ -36,6 +38,10 @@ try {
   });
   // The browser preview is served from another port.
   app.enableCors({ methods: '*' });
+  const fastify = app.getHttpAdapter().getInstance();
+  fastify.addHook('onRequest', async (_, reply) => {
+    reply.header('cross-origin-resource-policy', 'cross-origin');
+  });
   await app.init();
   await seedDatabase(app);
   await startServer(app, { host: process.env.HOST || '0.0.0.0', port: Number(PORT) });

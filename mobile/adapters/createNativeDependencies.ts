@@ -11,6 +11,7 @@ import { crashReporter } from './crashReporter';
 import { documentPicker } from './documentPicker';
 import { geolocation } from './geolocation';
 import { GoogleMap } from './map/GoogleMap';
+import { notifications } from './notifications';
 import { photos } from './photos';
 import { qrScanner } from './qrScanner';
 import { secureStorage } from './secureStorage';
@@ -22,6 +23,7 @@ export function createNativeDependencies(apiUrl: string): AppDependencies {
     storage: AsyncStorage,
     secureStorage,
     geolocation,
+    notifications,
     crashReporter,
     sharing,
     documentPicker,

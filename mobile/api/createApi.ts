@@ -1,4 +1,5 @@
 import { createAccountsApi, type AccountsApi } from './accounts';
+import { createAlertsApi, type AlertsApi } from './alerts';
 import { createCommunityApi, type CommunityApi } from './community';
 import { createForecastApi, type ForecastApi } from './forecast';
 import { HttpClient, type Credentials } from './httpClient';
@@ -9,6 +10,7 @@ import { createStationsApi, type StationsApi } from './stations';
 
 export interface Api {
   accounts: AccountsApi;
+  alerts: AlertsApi;
   forecast: ForecastApi;
   plots: PlotsApi;
   stations: StationsApi;
@@ -22,6 +24,7 @@ export function createApi(apiUrl: string, credentials: Credentials | null): Api 
   const http = new HttpClient(apiUrl.replace(/\/+$/, ''), credentials);
   return {
     accounts: createAccountsApi(http),
+    alerts: createAlertsApi(http),
     forecast: createForecastApi(http),
     plots: createPlotsApi(http),
     stations: createStationsApi(http),

@@ -76,6 +76,9 @@ const darkColors: Colors = {
 
 export const palettes: Record<ColorScheme, Colors> = { light: lightColors, dark: darkColors };
 
+/** The alert banner is dark in both schemes. */
+export const alertBannerColors = { gradient: ['#0A1936', '#091C3D'], border: '#8FDCF58C' } as const;
+
 /** Overlays lie on imagery, so their colours are the same in both schemes. */
 export const mapColors = {
   casing: '#FFFFFF',

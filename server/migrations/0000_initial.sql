@@ -29,6 +29,55 @@ CREATE TABLE "users" (
 	"deleted" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "alert_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"rule_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"forecast_time" timestamp (3) with time zone NOT NULL,
+	"time_zone" text NOT NULL,
+	"value" double precision NOT NULL,
+	"read" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "alert_locations" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "alert_pushes" (
+	"rule_id" uuid NOT NULL,
+	"forecast_date" date NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"forecast_time" timestamp (3) with time zone NOT NULL,
+	"time_zone" text NOT NULL,
+	"value" double precision NOT NULL,
+	"is_imminent" boolean NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	CONSTRAINT "alert_pushes_rule_id_forecast_date_pk" PRIMARY KEY("rule_id","forecast_date")
+);
+--> statement-breakpoint
+CREATE TABLE "alert_rules" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"plot_id" uuid,
+	"type" text NOT NULL,
+	"enabled" boolean NOT NULL,
+	"threshold" double precision NOT NULL,
+	"window_h" integer,
+	"last_fired_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"token" text PRIMARY KEY NOT NULL,
+	"platform" text NOT NULL,
+	"session_id" uuid NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "forecasts" (
 	"place_key" text PRIMARY KEY NOT NULL,
 	"fetched_at" timestamp (3) with time zone NOT NULL,
@@ -61,6 +110,19 @@ CREATE TABLE "rate_limit_counters" (
 --> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_accounts_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."accounts"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_events" ADD CONSTRAINT "alert_events_rule_id_alert_rules_id_fk" FOREIGN KEY ("rule_id") REFERENCES "public"."alert_rules"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_locations" ADD CONSTRAINT "alert_locations_user_id_accounts_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."accounts"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_pushes" ADD CONSTRAINT "alert_pushes_rule_id_alert_rules_id_fk" FOREIGN KEY ("rule_id") REFERENCES "public"."alert_rules"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_rules" ADD CONSTRAINT "alert_rules_owner_id_accounts_user_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_rules" ADD CONSTRAINT "alert_rules_plot_id_plots_id_fk" FOREIGN KEY ("plot_id") REFERENCES "public"."plots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plots" ADD CONSTRAINT "plots_owner_id_accounts_user_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "alert_events_owner_id_created_at_id_index" ON "alert_events" USING btree ("owner_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "alert_events_rule_id_index" ON "alert_events" USING btree ("rule_id");--> statement-breakpoint
+CREATE INDEX "alert_pushes_owner_id_index" ON "alert_pushes" USING btree ("owner_id") WHERE "alert_pushes"."due_at" is not null;--> statement-breakpoint
+CREATE INDEX "alert_rules_owner_id_created_at_id_index" ON "alert_rules" USING btree ("owner_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "alert_rules_plot_id_index" ON "alert_rules" USING btree ("plot_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "alert_rules_location_type_index" ON "alert_rules" USING btree (coalesce("plot_id", "owner_id"),"owner_id","type") WHERE "alert_rules"."deleted_at" is null;--> statement-breakpoint
+CREATE INDEX "push_tokens_session_id_index" ON "push_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "plots_owner_id_created_at_id_index" ON "plots" USING btree ("owner_id","created_at","id");

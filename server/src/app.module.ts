@@ -1,5 +1,6 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { AccountsModule } from './accounts/accounts.module';
+import { AlertsModule } from './alerts/alerts.module';
 import { CommunityModule } from './community/community.module';
 import { DatabaseModule } from './database/database.module';
 import { createProviders, type ServerDependencies } from './dependencies';
@@ -21,6 +22,7 @@ import { StationsModule } from './stations/stations.module';
     AccountsModule,
     ForecastModule,
     PlotsModule,
+    AlertsModule,
     StationsModule,
     CommunityModule,
     SatelliteModule,

@@ -1,5 +1,6 @@
 import type { ValueProvider } from '@nestjs/common';
 import { Mailer } from './accounts/mailer';
+import { PushSenderFactory } from './alerts/push/push-sender';
 import { Clock } from './common/clock';
 import { Logger } from './common/logger';
 import { Settings } from './common/settings';
@@ -13,6 +14,7 @@ export interface ServerDependencies {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  pushSenderFactory: PushSenderFactory;
   weatherSource: WeatherSource;
   mediaStorage: MediaStorage;
   satelliteSource: SatelliteSource;
@@ -23,6 +25,7 @@ export function createProviders(dependencies: ServerDependencies): ValueProvider
     { provide: Settings, useValue: dependencies.settings },
     { provide: Clock, useValue: dependencies.clock },
     { provide: Logger, useValue: dependencies.logger },
+    { provide: PushSenderFactory, useValue: dependencies.pushSenderFactory },
     { provide: Mailer, useValue: dependencies.mailer },
     { provide: WeatherSource, useValue: dependencies.weatherSource },
     { provide: MediaStorage, useValue: dependencies.mediaStorage },

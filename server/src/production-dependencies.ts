@@ -1,4 +1,6 @@
 import { SmtpMailer } from './accounts/smtp-mailer';
+import { GatewayPushSender } from './alerts/push/gateway-push-sender';
+import type { PushSenderFactory } from './alerts/push/push-sender';
 import { systemClock } from './common/clock';
 import { createLogger } from './common/logger';
 import type { Config } from './config';
@@ -6,6 +8,16 @@ import type { ServerDependencies } from './dependencies';
 import { OpenMeteoSource } from './forecast/open-meteo-source';
 import { createMediaStorage } from './media/create-media-storage';
 import { GibsSource } from './satellite/gibs-source';
+
+function createPushSenderFactory({
+  PUSH_GATEWAY_URL: origin,
+  IOS_BUNDLE_ID: iosBundleId,
+}: Config): PushSenderFactory {
+  return {
+    createSender: (tokenStore) =>
+      origin ? new GatewayPushSender({ origin, iosBundleId }, tokenStore) : null,
+  };
+}
 
 export function createProductionDependencies(
   config: Config,
@@ -20,6 +32,7 @@ export function createProductionDependencies(
     },
     clock: systemClock,
     logger,
+    pushSenderFactory: createPushSenderFactory(config),
     mailer: new SmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     satelliteSource: new GibsSource({ origin: config.GIBS_URL }),
     mediaStorage: createMediaStorage(config),

@@ -3,6 +3,7 @@ import type { INestApplicationContext } from '@nestjs/common';
 import { accounts, users } from '../../../server/src/accounts/accounts.tables';
 import { Database } from '../../../server/src/database/database';
 import { DEMO_USERS } from '../../demo';
+import { seedAlerts } from './alerts';
 import { seedCommunity } from './community';
 import { seedPlots } from './plots';
 import { seedStations } from './stations';
@@ -30,6 +31,7 @@ export async function seedDatabase(app: INestApplicationContext): Promise<void> 
 
   const context = { app, userIds };
   await seedPlots(context);
+  await seedAlerts(context);
   await seedStations(context);
   await seedCommunity(context);
 }

@@ -8,6 +8,7 @@ import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import type { ReactNode } from 'react';
 import { commonMessages } from '../../i18n/common';
 import { useMessages } from '../../i18n/messages';
+import { useAlertSync } from '../../state/alerts/useAlertDelivery';
 import { usePlotForecastPrefetch } from '../../state/forecast/useForecast';
 import { usePreferences } from '../../state/preferences/usePreferences';
 import { FloatingTabBar, TAB_BAR_CLEARANCE } from '../../ui/screen/FloatingTabBar';
@@ -24,6 +25,7 @@ const TABS = [
 /** Work that continues on every screen. As a component, its updates do not re-render the tabs. */
 function BackgroundWork(): ReactNode {
   usePlotForecastPrefetch();
+  useAlertSync();
   return null;
 }
 

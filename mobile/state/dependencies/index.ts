@@ -5,6 +5,7 @@ import type { Credentials } from '../../api/httpClient';
 import type { DocumentPicker } from './documentPicker';
 import type { Geolocation } from './geolocation';
 import type { MapProps } from './map';
+import type { Notifications } from './notifications';
 import type { Photos } from './photos';
 import type { QrScanner } from './qrScanner';
 import type { Sharing } from './sharing';
@@ -27,6 +28,7 @@ export interface AppDependencies {
   storage: KeyValueStorage;
   secureStorage: ValueStorage;
   geolocation: Geolocation;
+  notifications: Notifications;
   crashReporter: CrashReporter;
   sharing: Sharing;
   documentPicker: DocumentPicker;

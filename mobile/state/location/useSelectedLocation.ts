@@ -1,4 +1,5 @@
 import { getPlotCenter, type LatLon } from '@dinfa/core';
+import { router } from 'expo-router';
 import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { ListedPlot } from '../plots/plotWrites';
@@ -47,4 +48,14 @@ export function useSelectedLocation(): SelectedLocation {
 export function useSelectLocation(): (selection: LocationSelection) => void {
   const { locationStore } = useServices();
   return useCallback((selection) => locationStore.setState({ selection }), [locationStore]);
+}
+
+/** Returns a function that selects a location and goes to the Forecast tab. */
+export function useOpenForecast(): (selection: LocationSelection) => void {
+  const selectLocation = useSelectLocation();
+  return (selection) => {
+    selectLocation(selection);
+    if (router.canDismiss()) router.dismissAll();
+    router.navigate('/');
+  };
 }

@@ -1,5 +1,11 @@
 import { z } from 'zod';
 import { profileWriteSchema, sendProfileWrite } from '../accounts/profileWrites';
+import {
+  alertEventWriteSchema,
+  alertRuleWriteSchema,
+  sendAlertEventWrite,
+  sendAlertRuleWrite,
+} from '../alerts/alertWrites';
 import { communityWriteSchema, sendCommunityWrite } from '../community/communityWrites';
 import { measurementWriteSchema, sendMeasurementWrite } from '../land/measurementWrites';
 import { plotWriteSchema, sendPlotWrite } from '../plots/plotWrites';
@@ -11,6 +17,8 @@ export const writeSchema = z.union([
   measurementWriteSchema,
   plotWriteSchema,
   profileWriteSchema,
+  alertRuleWriteSchema,
+  alertEventWriteSchema,
 ]);
 export type Write = z.infer<typeof writeSchema>;
 
@@ -27,6 +35,10 @@ export function sendWrite(write: Write, context: WriteContext<Write>): Promise<v
     case 'block':
     case 'report':
       return sendCommunityWrite(write, context);
+    case 'alertRule':
+      return sendAlertRuleWrite(write, context);
+    case 'alertEvent':
+      return sendAlertEventWrite(write, context);
     case 'profile':
       return sendProfileWrite(write, context);
   }

@@ -3,6 +3,7 @@ import { FakeDocumentPicker } from './FakeDocumentPicker';
 import { FakeGeolocation } from './FakeGeolocation';
 import { FakeMap } from './FakeMap';
 import { FakeNetwork } from './FakeNetwork';
+import { FakeNotifications } from './FakeNotifications';
 import { FakePhotos } from './FakePhotos';
 import { FakeQrScanner } from './FakeQrScanner';
 import { FakeStorage } from './FakeStorage';
@@ -16,6 +17,7 @@ export function createFakeDevice() {
     storage: new FakeStorage(),
     secureStorage: new FakeStorage(),
     geolocation: new FakeGeolocation(),
+    notifications: new FakeNotifications(),
     crashReporter: { recordError: jest.fn() },
     documentPicker: new FakeDocumentPicker(),
     photos: new FakePhotos(),

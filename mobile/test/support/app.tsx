@@ -41,7 +41,7 @@ export async function setOnline(phone: Device, isOnline: boolean) {
 
 /** Presses the button, tab or option with the accessible name `name`. */
 export async function pressControl(name: string | RegExp) {
-  const control = await screen.findByRole(/^(button|tab|radio|link|checkbox)$/, {
+  const control = await screen.findByRole(/^(button|tab|radio|link|checkbox|switch)$/, {
     name,
     disabled: false,
   });

@@ -7,6 +7,7 @@ import { useMessages } from '../../i18n/messages';
 import { plotMessages } from '../../i18n/plots';
 import type { ForecastLocation } from '../../state/location/useSelectedLocation';
 import { createThemedStyles, radii, spacing } from '../../theme';
+import { AlertsButton } from '../alerts/AlertsButton';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { useLocationName } from '../location/useLocationName';
@@ -32,6 +33,7 @@ export function ForecastHeader({ location }: { location: ForecastLocation | null
         </Text>
         <Icon glyph={CaretDownIcon} size={16} weight="bold" />
       </Touchable>
+      <AlertsButton />
     </HeaderBar>
   );
 }

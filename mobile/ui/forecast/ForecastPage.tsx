@@ -9,6 +9,7 @@ import { useCurrentPosition } from '../../state/location/useCurrentPosition';
 import type { ForecastLocation } from '../../state/location/useSelectedLocation';
 import { useIsOffline } from '../../state/queries/useIsOffline';
 import { useNow } from '../../state/useNow';
+import { AlertBanner } from '../alerts/AlertBanner';
 import { Notice } from '../feedback/Notice';
 import { CacheNotice, QueryFallback } from '../feedback/QueryStates';
 import { SatelliteCard } from '../satellite/SatelliteCard';
@@ -47,6 +48,7 @@ export function ForecastPage({ location }: { location: ForecastLocation }): Reac
               message={messages.nearbyNotice(formatNumber(nearbyDistanceM / 1000, 1))}
             />
           )}
+          <AlertBanner location={location} forecast={forecast} now={now} />
           <CurrentWeatherCard hour={currentHour} today={days[0]} />
           <HourlyForecastList hours={hours} timeZone={forecast.timeZone} />
           <WeekCard days={days} hours={hours} timeZone={forecast.timeZone} />

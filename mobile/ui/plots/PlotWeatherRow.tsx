@@ -1,5 +1,4 @@
 import { summarizeDays } from '@dinfa/core';
-import { router } from 'expo-router';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,7 +8,7 @@ import { formatRain, formatTemperature } from '../../i18n/numbers';
 import { plotMessages } from '../../i18n/plots';
 import { unitMessages } from '../../i18n/units';
 import { useForecast } from '../../state/forecast/useForecast';
-import { toPlotLocation, useSelectLocation } from '../../state/location/useSelectedLocation';
+import { toPlotLocation, useOpenForecast } from '../../state/location/useSelectedLocation';
 import type { ListedPlot } from '../../state/plots/plotWrites';
 import { useNow } from '../../state/useNow';
 import { spacing } from '../../theme';
@@ -24,19 +23,17 @@ export function PlotWeatherRow({ plot }: { plot: ListedPlot }): ReactNode {
   const messages = useMessages(forecastMessages);
   const units = useMessages(unitMessages);
   const hint = useMessages(plotMessages).showForecast(plot.name);
-  const selectLocation = useSelectLocation();
+  const openForecast = useOpenForecast();
   const now = useNow();
   const { forecast } = useForecast(toPlotLocation(plot));
   const today = useMemo(() => forecast && summarizeDays(forecast, now)[0], [forecast, now]);
 
-  const openForecast = (): void => {
-    selectLocation({ kind: 'plot', plotId: plot.id });
-    if (router.canDismiss()) router.dismissAll();
-    router.navigate('/');
-  };
-
   return (
-    <Touchable accessibilityHint={hint} onPress={openForecast} style={styles.row}>
+    <Touchable
+      accessibilityHint={hint}
+      onPress={() => openForecast({ kind: 'plot', plotId: plot.id })}
+      style={styles.row}
+    >
       <Row gap="sm">
         <WeatherIcon condition={today?.condition ?? null} size={26} />
         <Text variant="rowValue" color="high" isCompact>

@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import type { AdminContext } from './admin-command';
+import { addAlertCommands } from './alert-commands';
 import { addReportCommands } from './report-commands';
 import { addStationCommands } from './station-commands';
 
@@ -8,6 +9,7 @@ export function createAdminProgram(context: AdminContext): Command {
     .description('Dinfa operator commands')
     .option('--json', 'print only JSON on standard output')
     .configureHelp({ showGlobalOptions: true });
+  addAlertCommands(program, context);
   addReportCommands(program, context);
   addStationCommands(program, context);
   return program;

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { eq, lt } from 'drizzle-orm';
+import { inArray, lt } from 'drizzle-orm';
 import { Database } from '../database/database';
 import { forecasts, type ForecastRow } from './forecast.tables';
 
@@ -7,12 +7,8 @@ import { forecasts, type ForecastRow } from './forecast.tables';
 export class ForecastRepository {
   constructor(private readonly database: Database) {}
 
-  async findForecast(placeKey: string): Promise<ForecastRow | undefined> {
-    const [row] = await this.database
-      .select()
-      .from(forecasts)
-      .where(eq(forecasts.placeKey, placeKey));
-    return row;
+  findForecasts(placeKeys: string[]): Promise<ForecastRow[]> {
+    return this.database.select().from(forecasts).where(inArray(forecasts.placeKey, placeKeys));
   }
 
   async upsertForecast(row: ForecastRow): Promise<void> {

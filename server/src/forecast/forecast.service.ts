@@ -62,7 +62,7 @@ export class ForecastService implements OnModuleInit {
 
   /** Returns a forecast under 30 minutes old or, when the source fails, the last good one. */
   async getForecast(point: LatLon, clientIp: string): Promise<Forecast> {
-    let row = await this.repository.findForecast(this.getPlaceKey(point));
+    let [row] = await this.repository.findForecasts([this.getPlaceKey(point)]);
     if (!this.isFresh(row)) {
       await this.rateLimits.consumeQuota(FORECAST_MISS_RATE_LIMIT, clientIp);
       row = (await this.refreshForecast(point)) ?? row;
@@ -75,6 +75,12 @@ export class ForecastService implements OnModuleInit {
       );
     }
     return forecast;
+  }
+
+  /** Returns the stored series of any age, by place key. */
+  async findStoredForecasts(placeKeys: string[]): Promise<Map<string, ForecastRow>> {
+    const rows = await this.repository.findForecasts(placeKeys);
+    return new Map(rows.map((row) => [row.placeKey, row]));
   }
 
   /** Downloads and stores the series for `point`. Logs a failure and returns undefined. */

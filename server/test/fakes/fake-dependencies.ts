@@ -3,6 +3,7 @@ import type { Clock } from '../../src/common/clock';
 import { createLogger } from '../../src/common/logger';
 import { FakeMailer } from './fake-mailer';
 import { FakeMediaStorage } from './fake-media-storage';
+import { FakePushSender } from './fake-push-sender';
 import { FakeSatelliteSource } from './fake-satellite-source';
 import { FakeWeatherSource } from './fake-weather-source';
 
@@ -11,6 +12,7 @@ export function createFakeDependencies<TestClock extends Clock>(
   clock: TestClock,
 ) {
   const logLines: string[] = [];
+  const pushSender = new FakePushSender();
   return {
     settings: {
       databaseUrl,
@@ -21,6 +23,8 @@ export function createFakeDependencies<TestClock extends Clock>(
     clock,
     logLines,
     logger: createLogger('debug', { write: (line) => logLines.push(line) }),
+    pushSender,
+    pushSenderFactory: { createSender: () => pushSender },
     mailer: new FakeMailer(),
     satelliteSource: new FakeSatelliteSource(clock),
     mediaStorage: new FakeMediaStorage(),

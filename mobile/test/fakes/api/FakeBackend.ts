@@ -3,6 +3,7 @@ import { ApiError, NetworkError } from '../../../api/errors';
 import type { Credentials } from '../../../api/httpClient';
 import type { FakeNetwork } from '../FakeNetwork';
 import { FakeAccounts } from './FakeAccounts';
+import { FakeAlerts } from './FakeAlerts';
 import { FakeCommunity } from './FakeCommunity';
 import { FakeForecast } from './FakeForecast';
 import { FakeMeasurements } from './FakeMeasurements';
@@ -19,6 +20,7 @@ function mapValues(object: object, mapValue: (value: any, key: string) => unknow
 /** An in-memory stand-in for the server, behind the API client's interface. */
 export class FakeBackend {
   readonly accounts = new FakeAccounts();
+  readonly alerts = new FakeAlerts();
   readonly forecast = new FakeForecast();
   readonly plots = new FakePlots();
   readonly stations = new FakeStations();
@@ -39,6 +41,7 @@ export class FakeBackend {
     const userId = this.accounts.userIdsByToken.get(credentials?.token);
     const api: Api = {
       accounts: this.accounts.createApi(userId, credentials?.token),
+      alerts: this.alerts.createApi(),
       forecast: this.forecast.createApi(),
       plots: this.plots.createApi(userId),
       stations: this.stations.createApi(userId),
