@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './advice';
 export * from './alerts';
 export * from './common';
 export * from './community';

@@ -45,12 +45,14 @@ export function createDemoHour(point: LatLon, timeMs: number): ForecastHour {
 export const demoWeatherSource: WeatherSource = {
   fetchSeries: async (point) => {
     const startMs = (Math.floor(Date.now() / HOUR_MS) - 24) * HOUR_MS;
+    const hours = Array.from({ length: 240 }, (_, index) =>
+      createDemoHour(point, startMs + index * HOUR_MS),
+    );
     return {
       timeZone: 'Asia/Bangkok',
       source: { name: 'Demo data · ข้อมูลสาธิต', url: null },
-      hours: Array.from({ length: 240 }, (_, index) =>
-        createDemoHour(point, startMs + index * HOUR_MS),
-      ),
+      hours,
+      modelTemperatures: hours.map((hour) => [hour.tempC, null, null, null]),
     };
   },
 };

@@ -17,6 +17,7 @@ import { startStationSimulator } from './station-simulator';
 
 const { PORT, OPEN_METEO_URL, OPEN_METEO_API_KEY } = process.env;
 const publicUrl = process.env.PUBLIC_URL || `http://${findLanAddress()}:${PORT}`;
+const logger = createLogger('warn');
 
 try {
   const app = await createServer({
@@ -27,13 +28,13 @@ try {
       forecastGridDeg: DEFAULT_FORECAST_GRID_DEG,
     },
     clock: systemClock,
-    logger: createLogger('warn'),
+    logger,
     mailer: printingMailer,
     pushSenderFactory: { createSender: () => printingPushSender },
     satelliteSource: createDevSatelliteSource(),
     mediaStorage: createDevMediaStorage(),
     weatherSource: OPEN_METEO_URL
-      ? new OpenMeteoSource({ origin: OPEN_METEO_URL, apiKey: OPEN_METEO_API_KEY })
+      ? new OpenMeteoSource({ origin: OPEN_METEO_URL, apiKey: OPEN_METEO_API_KEY }, logger)
       : demoWeatherSource,
   });
   // The browser preview is served from another port.

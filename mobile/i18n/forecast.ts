@@ -22,7 +22,10 @@ export const forecastMessages = defineMessages({
     updatedAt: (time: string): string => `Updated ${time}`,
     source: (name: string): string => `Weather data by ${name}`,
     resolution:
-      'Temperature is adjusted to the elevation here. Rain and wind apply to an area about 9 km wide. Each hour shows the rain that falls from that time.',
+      'Temperature is adjusted to the elevation here, and in the tropics Dinfa blends it from up to four models. Rain and wind apply to an area about 9 km wide. Each hour shows the rain that falls from that time.',
+    correctedBy: (stationName: string): string => `Green values are corrected by ${stationName}`,
+    correctionError: (beforeC: string, afterC: string): string =>
+      `Average error ${beforeC} °C before, ${afterC} °C after`,
     noForecastOffline: 'No forecast offline',
     noForecastHint: 'Open this place once with a signal, and its forecast stays on your phone.',
     nearbyNotice: (distanceKm: string): string =>
@@ -58,7 +61,9 @@ export const forecastMessages = defineMessages({
     updatedAt: (time) => `อัปเดตเมื่อ ${time}`,
     source: (name) => `ข้อมูลอากาศจาก ${name}`,
     resolution:
-      'อุณหภูมิปรับตามความสูงของพื้นที่ ฝนและลมเป็นค่าของบริเวณกว้างประมาณ 9 กม. ฝนของแต่ละชั่วโมงนับจากเวลานั้นไป',
+      'อุณหภูมิปรับตามความสูงของพื้นที่ และในเขตร้อนดินฟ้าใช้ค่ากลางจากแบบจำลองสูงสุด 4 แบบ ฝนและลมเป็นค่าของบริเวณกว้างประมาณ 9 กม. ฝนของแต่ละชั่วโมงนับจากเวลานั้นไป',
+    correctedBy: (stationName) => `ค่าสีเขียวปรับตาม ${stationName}`,
+    correctionError: (beforeC, afterC) => `คลาดเคลื่อนเฉลี่ยลดจาก ${beforeC} เหลือ ${afterC} °C`,
     noForecastOffline: 'ไม่มีพยากรณ์ขณะไม่มีเน็ต',
     noForecastHint: 'เปิดดูที่นี่สักครั้งตอนมีสัญญาณ แล้วพยากรณ์จะเก็บไว้ในเครื่อง',
     nearbyNotice: (distanceKm) => `พยากรณ์ที่เก็บไว้นี้เป็นของจุดที่ห่างไป ${distanceKm} กม.`,

@@ -38,6 +38,7 @@ export const typography = {
   subtitle: createWordStyle(18, 'Anuphan_700Bold'),
   body: createWordStyle(16, 'Anuphan_400Regular'),
   bodyStrong: createWordStyle(16, 'Anuphan_600SemiBold'),
+  conclusion: createWordStyle(15, 'Anuphan_600SemiBold'),
   label: createWordStyle(14, 'Anuphan_600SemiBold'),
   caption: createWordStyle(13, 'Anuphan_400Regular'),
   smallLabel: createWordStyle(12, 'Anuphan_600SemiBold'),

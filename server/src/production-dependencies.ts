@@ -36,9 +36,12 @@ export function createProductionDependencies(
     mailer: new SmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     satelliteSource: new GibsSource({ origin: config.GIBS_URL }),
     mediaStorage: createMediaStorage(config),
-    weatherSource: new OpenMeteoSource({
-      origin: config.OPEN_METEO_URL,
-      apiKey: config.OPEN_METEO_API_KEY,
-    }),
+    weatherSource: new OpenMeteoSource(
+      {
+        origin: config.OPEN_METEO_URL,
+        apiKey: config.OPEN_METEO_API_KEY,
+      },
+      logger,
+    ),
   };
 }

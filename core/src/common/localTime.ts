@@ -77,6 +77,12 @@ export function getLocalTime(time: Date | string, timeZone: string): LocalTime {
   };
 }
 
+/** Returns the number of midnights in `timeZone` from `start` to `end`. */
+export function countLocalDays(start: Date, end: Date | string, timeZone: string): number {
+  const getDateMs = (time: Date | string): number => Date.parse(getLocalTime(time, timeZone).date);
+  return (getDateMs(end) - getDateMs(start)) / DAY_MS;
+}
+
 /** Formats `time` as HH:MM in `timeZone`. Both languages use the 24-hour clock. */
 export function formatClockTime(time: Date | string, timeZone: string): string {
   const { hour, minute } = getLocalTime(time, timeZone);

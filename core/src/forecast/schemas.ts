@@ -17,11 +17,21 @@ export const forecastHourSchema = z.object({
   weatherCode: valueSchema,
   et0Mm: valueSchema,
   isDay: z.boolean().nullable(),
+  /** Present when the plot owner's station has corrected `tempC`. */
+  isCorrected: z.literal(true).optional(),
 });
 export type ForecastHour = z.infer<typeof forecastHourSchema>;
 
 const forecastSourceSchema = z.object({ name: z.string(), url: z.string().nullable() });
 export type ForecastSource = z.infer<typeof forecastSourceSchema>;
+
+/** The station behind a correction, and the mean absolute errors without it and with it. */
+const forecastCorrectionSchema = z.object({
+  stationName: z.string(),
+  blendedMaeC: z.number(),
+  correctedMaeC: z.number(),
+});
+export type ForecastCorrection = z.infer<typeof forecastCorrectionSchema>;
 
 export const forecastSchema = z.object({
   placeKey: z.string(),
@@ -30,5 +40,6 @@ export const forecastSchema = z.object({
   source: forecastSourceSchema,
   hours: z.array(forecastHourSchema),
   pastHours: z.array(forecastHourSchema),
+  correction: forecastCorrectionSchema.optional(),
 });
 export type Forecast = z.infer<typeof forecastSchema>;

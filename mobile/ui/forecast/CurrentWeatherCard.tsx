@@ -1,4 +1,9 @@
-import { getWeatherCondition, type ForecastDay, type ForecastHour } from '@dinfa/core';
+import {
+  getWeatherCondition,
+  type ForecastCorrection,
+  type ForecastDay,
+  type ForecastHour,
+} from '@dinfa/core';
 import type { ReactNode } from 'react';
 import { forecastMessages } from '../../i18n/forecast';
 import { useMessages } from '../../i18n/messages';
@@ -8,6 +13,7 @@ import { Card, Divider } from '../Card';
 import { Column, Row } from '../Layout';
 import { Quantity } from '../Quantity';
 import { Text } from '../Text';
+import { CorrectionNote } from './CorrectionNote';
 import { useHourDescriptions } from './useHourDescriptions';
 import { WeatherIcon } from './WeatherIcon';
 import { WindArrow } from './WindArrow';
@@ -40,9 +46,10 @@ function ValueCell({ label, children }: { label: string; children: ReactNode }):
 interface Props {
   hour: ForecastHour;
   today: ForecastDay | undefined;
+  correction: ForecastCorrection | undefined;
 }
 
-export function CurrentWeatherCard({ hour, today }: Props): ReactNode {
+export function CurrentWeatherCard({ hour, today, correction }: Props): ReactNode {
   const messages = useMessages(forecastMessages);
   const units = useMessages(unitMessages);
   const { condition } = useHourDescriptions(hour);
@@ -56,7 +63,7 @@ export function CurrentWeatherCard({ hour, today }: Props): ReactNode {
         </Column>
         <Text
           variant="mainValue"
-          color="heading"
+          color={hour.isCorrected ? 'good' : 'heading'}
           aria-label={`${messages.now} ${temperature}`}
           isCompact
         >
@@ -88,6 +95,7 @@ export function CurrentWeatherCard({ hour, today }: Props): ReactNode {
           <Quantity value={formatNumber(hour.humidity)} unit="%" color="humidity" />
         </ValueCell>
       </Row>
+      {correction && <CorrectionNote correction={correction} />}
     </Card>
   );
 }

@@ -9,6 +9,7 @@ import { useCurrentPosition } from '../../state/location/useCurrentPosition';
 import type { ForecastLocation } from '../../state/location/useSelectedLocation';
 import { useIsOffline } from '../../state/queries/useIsOffline';
 import { useNow } from '../../state/useNow';
+import { WorkAdviceCard } from '../advice/WorkAdviceCard';
 import { AlertBanner } from '../alerts/AlertBanner';
 import { Notice } from '../feedback/Notice';
 import { CacheNotice, QueryFallback } from '../feedback/QueryStates';
@@ -49,7 +50,8 @@ export function ForecastPage({ location }: { location: ForecastLocation }): Reac
             />
           )}
           <AlertBanner location={location} forecast={forecast} now={now} />
-          <CurrentWeatherCard hour={currentHour} today={days[0]} />
+          <CurrentWeatherCard hour={currentHour} today={days[0]} correction={forecast.correction} />
+          <WorkAdviceCard hours={hours} timeZone={forecast.timeZone} now={now} />
           <HourlyForecastList hours={hours} timeZone={forecast.timeZone} />
           <WeekCard days={days} hours={hours} timeZone={forecast.timeZone} />
           <SatelliteCard location={location} />

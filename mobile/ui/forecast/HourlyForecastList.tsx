@@ -54,7 +54,7 @@ const HourCell = memo(function HourCell({ hour, timeZone, isCurrent }: CellProps
         size={26}
         isNight={hour.isDay === false}
       />
-      <Text variant="rowValue" color="temperature" isCompact>
+      <Text variant="rowValue" color={hour.isCorrected ? 'good' : 'temperature'} isCompact>
         {formatTemperature(hour.tempC)}
       </Text>
       <Column align="center">

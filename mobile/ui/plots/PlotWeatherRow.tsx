@@ -1,4 +1,4 @@
-import { summarizeDays } from '@dinfa/core';
+import { getUpcomingHours, summarizeDays } from '@dinfa/core';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -12,6 +12,7 @@ import { toPlotLocation, useOpenForecast } from '../../state/location/useSelecte
 import type { ListedPlot } from '../../state/plots/plotWrites';
 import { useNow } from '../../state/useNow';
 import { spacing } from '../../theme';
+import { SprayAdviceRow } from '../advice/WorkAdviceCard';
 import { WeatherIcon } from '../forecast/WeatherIcon';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
@@ -49,6 +50,13 @@ export function PlotWeatherRow({ plot }: { plot: ListedPlot }): ReactNode {
         </Column>
         <Icon glyph={CaretRightIcon} size={16} weight="bold" />
       </Row>
+      {forecast && (
+        <SprayAdviceRow
+          hours={getUpcomingHours(forecast.hours, now)}
+          timeZone={forecast.timeZone}
+          now={now}
+        />
+      )}
     </Touchable>
   );
 }

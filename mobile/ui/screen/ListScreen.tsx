@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { ScreenFrame, useContentStyle, type ScreenFrameProps } from './Screen';
@@ -10,6 +10,7 @@ const CONTENT_POSITION = { disabled: true };
 
 interface Props<Item>
   extends Omit<FlashListProps<Item>, 'onRefresh'>, Omit<ScreenFrameProps, 'children'> {
+  ref?: Ref<FlashListRef<Item>>;
   onRefresh?: () => Promise<unknown>;
 }
 

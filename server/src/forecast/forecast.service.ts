@@ -102,8 +102,8 @@ export class ForecastService implements OnModuleInit {
 
   private async downloadForecast(placeKey: string, point: LatLon): Promise<ForecastRow> {
     const gridPoint = snapToGrid(point, this.settings.forecastGridDeg);
-    const series = await this.weatherSource.fetchSeries(gridPoint);
-    const row = { ...series, placeKey, fetchedAt: this.clock.getNow() };
+    const { timeZone, source, hours } = await this.weatherSource.fetchSeries(gridPoint);
+    const row = { placeKey, timeZone, source, hours, fetchedAt: this.clock.getNow() };
     await this.repository.upsertForecast(row);
     return row;
   }

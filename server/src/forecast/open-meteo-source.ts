@@ -6,8 +6,16 @@ import {
   type ForecastSource,
   type LatLon,
 } from '@dinfa/core';
+import { blendTemperatures, MAX_BLEND_LATITUDE_DEG } from '@dinfa/core/correction';
 import { z } from 'zod';
+import type { Logger } from '../common/logger';
 import { OpenMeteoClient, OpenMeteoStatusError, type OpenMeteoOptions } from './open-meteo-client';
+import {
+  alignModelTemperatures,
+  MODELS_QUERY,
+  modelsResponseSchema,
+  type ModelsResponse,
+} from './open-meteo-models';
 import type { WeatherSeries, WeatherSource } from './weather-source';
 
 const SOURCE: ForecastSource = { name: 'Open-Meteo.com', url: 'https://open-meteo.com/' };
@@ -62,7 +70,10 @@ function toForecastHours(hourly: z.infer<typeof hourlySchema>): ForecastHour[] {
 export class OpenMeteoSource implements WeatherSource {
   private readonly client: OpenMeteoClient;
 
-  constructor(options: OpenMeteoOptions) {
+  constructor(
+    options: OpenMeteoOptions,
+    private readonly logger: Logger,
+  ) {
     this.client = new OpenMeteoClient(options);
   }
 
@@ -87,9 +98,27 @@ export class OpenMeteoSource implements WeatherSource {
       past_days: '1',
       // Days start at local midnight, and a stored series must outlast a day's outage.
       forecast_days: '9',
-      hourly: Object.keys(variablesSchema.shape).join(','),
     };
-    const response = await this.client.requestForecast(query, responseSchema);
-    return { timeZone: response.timezone, source: SOURCE, hours: toForecastHours(response.hourly) };
+    const hourly = Object.keys(variablesSchema.shape).join(',');
+    const [response, modelsResponse] = await Promise.all([
+      this.client.requestForecast({ ...query, hourly }, responseSchema),
+      Math.abs(point.lat) <= MAX_BLEND_LATITUDE_DEG ? this.fetchOtherModels(query) : null,
+    ]);
+
+    const defaultHours = toForecastHours(response.hourly);
+    const modelTemperatures = alignModelTemperatures(defaultHours, modelsResponse);
+    const blendC = blendTemperatures(modelTemperatures);
+    const hours = defaultHours.map((hour, index) => ({ ...hour, tempC: getItem(blendC, index) }));
+    return { timeZone: response.timezone, source: SOURCE, hours, modelTemperatures };
+  }
+
+  /** Returns null after a failure, which leaves the default model's temperature. */
+  private fetchOtherModels(query: Record<string, string>): Promise<ModelsResponse | null> {
+    return this.client
+      .requestForecast({ ...query, ...MODELS_QUERY }, modelsResponseSchema)
+      .catch((error: unknown) => {
+        this.logger.warn({ error }, 'model temperature request failed');
+        return null;
+      });
   }
 }

@@ -14,10 +14,12 @@ export class FakeWeatherSource implements WeatherSource {
   async fetchSeries(point: LatLon) {
     this.requestedPoints.push(point);
     if (this.isFailing) throw new Error('FakeWeatherSource.isFailing is true');
+    const hours = buildSeries(this.clock.getNow(), this.hourOverrides);
     return {
       timeZone: 'Asia/Bangkok',
       source: { name: 'Test weather', url: 'https://weather.example' },
-      hours: buildSeries(this.clock.getNow(), this.hourOverrides),
+      hours,
+      modelTemperatures: hours.map((hour) => [hour.tempC, null, null, null]),
     };
   }
 }

@@ -42,14 +42,13 @@ export const DayChart = memo(function DayChart(props: Props): ReactNode {
     hour.isDay === false ? createColumnPath(index) : '',
   );
 
+  const firstLineIndex = Math.max(0, startIndex - 1);
+  const lineHours = weekHours.slice(firstLineIndex, startIndex + hourCount + 1);
   const createSeries = (
-    field: 'tempC' | 'rainMm' | 'rainProb' | 'windKmh' | 'humidity',
+    getValue: (hour: ForecastHour) => number | null,
   ): Omit<Series, 'scale'> => ({
-    values: Array.from(
-      { length: hourCount + 2 },
-      (_, index) => weekHours[startIndex + index - 1]?.[field] ?? null,
-    ),
-    toX: (index) => toX(index - 1),
+    values: lineHours.map(getValue),
+    toX: (index) => toX(firstLineIndex + index - startIndex),
   });
 
   const selectHour = ({ nativeEvent }: GestureResponderEvent): void => {
@@ -97,16 +96,34 @@ export const DayChart = memo(function DayChart(props: Props): ReactNode {
         <Path d={nightPath.join('')} stroke={colors.nightShade} strokeWidth={hourWidth} />
         <GridLines scales={Object.values(scales)} left={0} right={width} />
         {hours.map(renderHourMarks)}
-        <LineSeries {...createSeries('tempC')} scale={scales.temperature} color="temperatureLine" />
+        <LineSeries
+          {...createSeries((hour) => hour.tempC)}
+          scale={scales.temperature}
+          color="temperatureLine"
+        />
+        <LineSeries
+          {...createSeries((hour) => (hour.isCorrected ? hour.tempC : null))}
+          scale={scales.temperature}
+          color="good"
+        />
         <BarSeries
-          {...createSeries('rainMm')}
+          {...createSeries((hour) => hour.rainMm)}
           scale={scales.rain}
           color="rainBar"
           barWidth={hourWidth - 3}
         />
-        <LineSeries {...createSeries('rainProb')} scale={scales.rainChance} color="rain" isDashed />
-        <LineSeries {...createSeries('windKmh')} scale={scales.wind} color="heading" />
-        <LineSeries {...createSeries('humidity')} scale={scales.humidity} color="humidity" />
+        <LineSeries
+          {...createSeries((hour) => hour.rainProb)}
+          scale={scales.rainChance}
+          color="rain"
+          isDashed
+        />
+        <LineSeries {...createSeries((hour) => hour.windKmh)} scale={scales.wind} color="heading" />
+        <LineSeries
+          {...createSeries((hour) => hour.humidity)}
+          scale={scales.humidity}
+          color="humidity"
+        />
         {cursorIndex !== null && (
           <Path
             d={createColumnPath(cursorIndex - startIndex)}

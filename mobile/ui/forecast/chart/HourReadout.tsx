@@ -28,7 +28,7 @@ export function HourReadout({ hour, timeZone }: Props): ReactNode {
         <Text variant="label" color="heading">
           {formatDay(hour.time)} {formatTime(hour.time)}
         </Text>
-        <Text variant="rowValue" color="temperature">
+        <Text variant="rowValue" color={hour.isCorrected ? 'good' : 'temperature'}>
           {formatTemperature(hour.tempC)}
         </Text>
       </Row>

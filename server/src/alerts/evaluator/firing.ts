@@ -6,7 +6,7 @@ import {
   selectForecastWindow,
   type AlertCondition,
 } from '@dinfa/core';
-import type { WeatherSeries } from '../../forecast/weather-source';
+import type { ForecastRow } from '../../forecast/forecast.tables';
 
 /** Weather that starts within this time is pushed a second time. */
 const IMMINENT_MS = 6 * HOUR_MS;
@@ -21,7 +21,7 @@ export interface Firing {
 
 export function evaluateCondition(
   condition: AlertCondition,
-  series: WeatherSeries,
+  series: ForecastRow,
   now: Date,
 ): Firing | null {
   const window = selectForecastWindow(series.hours, now);

@@ -1,9 +1,8 @@
 import {
-  DAY_MS,
+  countLocalDays,
   describeAlert,
   formatClockTime,
   getItem,
-  getLocalTime,
   groupItems,
   type AlertType,
   type Language,
@@ -46,9 +45,7 @@ function formatForecastTime(
   texts: PushTexts,
   now: Date,
 ): string {
-  const getDayIndex = (time: Date): number =>
-    Date.parse(getLocalTime(time, timeZone).date) / DAY_MS;
-  const dayName = getItem(texts.days, getDayIndex(forecastTime) - getDayIndex(now));
+  const dayName = getItem(texts.days, countLocalDays(now, forecastTime, timeZone));
   return `${dayName} ${formatClockTime(forecastTime, timeZone)}`;
 }
 
