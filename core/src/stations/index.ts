@@ -1,1 +1,9 @@
-export {};
+export * from './airQuality';
+export * from './csv';
+export * from './devices';
+export * from './limits';
+export * from './pairing';
+export * from './readings';
+export * from './schemas';
+export * from './status';
+export * from './variables';
