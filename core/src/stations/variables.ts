@@ -21,6 +21,8 @@ export function mapStationVariables<Value>(
 }
 
 /** False for rain, which is summed, and for wind direction, which is circular. */
-export function isAveragedVariable(variable: StationVariable): boolean {
+export function isAveragedVariable(
+  variable: StationVariable,
+): variable is Exclude<StationVariable, 'rainMm' | 'windDirDeg'> {
   return variable !== 'rainMm' && variable !== 'windDirDeg';
 }

@@ -47,8 +47,8 @@ export const stationRollups = pgTable(
       .references(() => stations.id),
     time: defineTimeColumn().notNull(),
     /** The sum of the vectors that point to where the wind comes from. */
-    windEastSum: doublePrecision(),
-    windNorthSum: doublePrecision(),
+    windEastSum: doublePrecision('wind_east_sum'),
+    windNorthSum: doublePrecision('wind_north_sum'),
     ...defineStatisticColumns('Sum', (name) => doublePrecision(name)),
     ...defineStatisticColumns('Count', (name) => integer(name)),
     ...defineStatisticColumns('Min', (name) => real(name)),

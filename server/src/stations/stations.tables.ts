@@ -33,4 +33,3 @@ export const stations = pgTable(
 );
 
 export type StationRow = typeof stations.$inferSelect;
-export type NewStationRow = typeof stations.$inferInsert;
