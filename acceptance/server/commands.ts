@@ -1,3 +1,4 @@
+import { ProvisioningService } from '../../server/src/stations/provisioning.service';
 import type { TestServer } from '../../server/test/support/test-server';
 
 /** What an acceptance test can do on the server's side, outside the API. */
@@ -7,4 +8,6 @@ export const commands = {
     return { token, user };
   },
   getSignInLink: (server: TestServer, email: string) => server.mailer.getLatestLink(email),
+  provisionStations: (server: TestServer, count: number) =>
+    server.app.get(ProvisioningService).provisionStations(count),
 };

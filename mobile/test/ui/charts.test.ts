@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createLinePath } from '../../ui/charts/paths';
+import { createBandPath, createLinePath } from '../../ui/charts/paths';
 import { createTicks, createValueScale } from '../../ui/charts/scale';
 
 it('encloses every value in the ticks', () => {
@@ -26,4 +26,13 @@ it('breaks a line at a missing value', () => {
   const path = createLinePath({ values: [1, 2, null, 4], scale, toX: (index) => index });
 
   expect(path).toBe('M0.0 9.0h0.1L1.0 8.0M3.0 6.0h0.1');
+});
+
+it('breaks a band at a missing value', () => {
+  const scale = createValueScale([0, 10], 0, 10);
+  const band = { lows: [1, 2, null, 4], highs: [5, 6, null, 8] };
+
+  const path = createBandPath({ ...band, scale, toX: (index) => index });
+
+  expect(path).toBe('M1.0 8.0L0.0 9.0L0.0 5.0L1.0 4.0ZM3.0 6.0L3.0 2.0Z');
 });

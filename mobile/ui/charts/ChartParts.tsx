@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Path, Text as SvgText } from 'react-native-svg';
 import { typography, useColors, type ColorName } from '../../theme';
-import { createBarsPath, createLinePath, type Series } from './paths';
+import { createBandPath, createBarsPath, createLinePath, type Band, type Series } from './paths';
 import type { ValueScale } from './scale';
 
 /** Moves a label's baseline so that its digits are centred on `y`. */
@@ -83,4 +83,8 @@ export function BarSeries({
   ...series
 }: Series & { color: ColorName; barWidth: number }): ReactNode {
   return <Path d={createBarsPath(series)} stroke={useColors()[color]} strokeWidth={barWidth} />;
+}
+
+export function BandSeries({ color, ...band }: Band & { color: ColorName }): ReactNode {
+  return <Path d={createBandPath(band)} fill={useColors()[color]} fillOpacity={0.16} />;
 }

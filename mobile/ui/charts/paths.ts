@@ -28,3 +28,25 @@ export function createBarsPath({ values, scale, toX }: Series): string {
   });
   return commands.join('');
 }
+
+export interface Band extends Omit<Series, 'values'> {
+  lows: ChartValues;
+  highs: ChartValues;
+}
+
+/** Returns one closed area for each run of indexes that have both a low and a high. */
+export function createBandPath({ lows, highs, scale, toX }: Band): string {
+  const formatPoint = (index: number, value: number): string =>
+    `${toX(index).toFixed(1)} ${scale.toY(value).toFixed(1)}`;
+  const outlines: string[][] = [[]];
+  lows.forEach((low, index) => {
+    const high = highs[index] ?? null;
+    if (low === null || high === null) {
+      outlines.push([]);
+    } else {
+      outlines.at(-1)?.unshift(formatPoint(index, low));
+      outlines.at(-1)?.push(formatPoint(index, high));
+    }
+  });
+  return outlines.map((points) => (points.length > 0 ? `M${points.join('L')}Z` : '')).join('');
+}
