@@ -33,25 +33,33 @@ export interface StationsApi {
   sendCommand: (device: ExternalDevice, input: DeviceCommandInput) => Promise<DeviceCommand>;
 }
 
+/** `id` can come from a deep link, so it is encoded. */
+function getStationPath(id: string): string {
+  return `/stations/${encodeURIComponent(id)}`;
+}
+
 function getDevicePath({ stationId, id }: ExternalDevice): string {
-  return `/stations/${stationId}/devices/${id}`;
+  return `${getStationPath(stationId)}/devices/${id}`;
 }
 
 export function createStationsApi(http: HttpClient): StationsApi {
   return {
     listStations: () => http.fetchAllPages(stationPageSchema, '/stations'),
-    getStation: (id) => http.fetchJson(stationDetailSchema, { path: `/stations/${id}` }),
+    getStation: (id) => http.fetchJson(stationDetailSchema, { path: getStationPath(id) }),
     getStationHistory: (id, range) =>
-      http.fetchJson(stationHistorySchema, { path: `/stations/${id}/readings`, query: { range } }),
+      http.fetchJson(stationHistorySchema, {
+        path: `${getStationPath(id)}/readings`,
+        query: { range },
+      }),
     linkStation: (body) =>
       http.fetchJson(stationSchema, { method: 'POST', path: '/stations/link', body }),
     updateStation: (id, body) =>
-      http.fetchJson(stationSchema, { method: 'PATCH', path: `/stations/${id}`, body }),
-    unlinkStation: (id) => http.sendRequest({ method: 'DELETE', path: `/stations/${id}` }),
+      http.fetchJson(stationSchema, { method: 'PATCH', path: getStationPath(id), body }),
+    unlinkStation: (id) => http.sendRequest({ method: 'DELETE', path: getStationPath(id) }),
     addDevice: (stationId, body) =>
       http.fetchJson(externalDeviceSchema, {
         method: 'POST',
-        path: `/stations/${stationId}/devices`,
+        path: `${getStationPath(stationId)}/devices`,
         body,
       }),
     removeDevice: (device) => http.sendRequest({ method: 'DELETE', path: getDevicePath(device) }),

@@ -47,7 +47,7 @@ export function SensorValueCard({
         color={value === null ? 'secondary' : quantity.color}
       />
       {note !== undefined && (
-        <Text variant="smallLabel" color={noteColor}>
+        <Text variant="label" color={noteColor}>
           {note}
         </Text>
       )}

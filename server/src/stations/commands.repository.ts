@@ -40,6 +40,10 @@ export class CommandsRepository {
 
   /** Returns whether the device still exists. */
   replaceCommand(command: CommandRow): Promise<boolean> {
+    // A delivered "on" may be running without an acknowledgement. Its replacement inherits the
+    // delivery time, so that its own expiry does not report that the device never started.
+    const deliveredAt = sql`case when ${commands.action} = 'on' and ${commands.acknowledgedAt} is null
+      then ${commands.deliveredAt} end`;
     return this.database.transaction(async (transaction) => {
       const [device] = await transaction
         .select()
@@ -50,7 +54,7 @@ export class CommandsRepository {
       await transaction
         .insert(commands)
         .values(command)
-        .onConflictDoUpdate({ target: commands.deviceId, set: command });
+        .onConflictDoUpdate({ target: commands.deviceId, set: { ...command, deliveredAt } });
       return true;
     });
   }

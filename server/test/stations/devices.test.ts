@@ -163,6 +163,17 @@ describe('commands', () => {
     expect(await getCommandState(station)).toBe('unconfirmed');
   });
 
+  it('stays unconfirmed when a second "on" is never collected', async ({ server, station }) => {
+    const path = `${await station.addDevice()}/commands`;
+    await station.owner.post(path, ON_COMMAND);
+    await collectCommands(station);
+    await station.owner.post(path, ON_COMMAND);
+
+    server.clock.advanceTime(11 * MINUTE_MS);
+
+    expect(await getCommandState(station)).toBe('unconfirmed');
+  });
+
   it('replaces an uncollected "on" with "off"', async ({ station }) => {
     const { stopPump } = await startPump(station);
 
