@@ -15,6 +15,13 @@ const proxyListSchema = z
     ),
   );
 
+const S3_VARIABLES = [
+  'S3_ENDPOINT',
+  'S3_BUCKET',
+  'S3_ACCESS_KEY_ID',
+  'S3_SECRET_ACCESS_KEY',
+] as const;
+
 const configSchema = z
   .object({
     DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
@@ -27,6 +34,15 @@ const configSchema = z
     PUSH_GATEWAY_URL: originSchema.optional(),
     IOS_BUNDLE_ID: z.string().default('app.dinfa'),
     FORECAST_GRID_DEG: z.coerce.number().min(0.001).max(1).default(DEFAULT_FORECAST_GRID_DEG),
+    MEDIA_DIRECTORY: z.string().optional(),
+    S3_ENDPOINT: originSchema.optional(),
+    S3_BUCKET: z
+      .string()
+      .regex(/^\w[\w.-]+$/, 'must be a bucket name')
+      .optional(),
+    S3_REGION: z.string().default('us-east-1'),
+    S3_ACCESS_KEY_ID: z.string().optional(),
+    S3_SECRET_ACCESS_KEY: z.string().optional(),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
     HOST: z.string().default('0.0.0.0'),
     TRUST_PROXY: proxyListSchema.optional(),
@@ -35,6 +51,18 @@ const configSchema = z
   .refine((config) => !config.PUBLIC_URL.startsWith('https:') || config.TRUST_PROXY, {
     path: ['TRUST_PROXY'],
     message: "is required when PUBLIC_URL is https; set it to the reverse proxy's address",
+  })
+  .superRefine((config, context) => {
+    const setVariable = S3_VARIABLES.find((name) => config[name]);
+    if (!setVariable) return;
+    const addIssue = (name: string, problem: string): void =>
+      context.addIssue({
+        code: 'custom',
+        path: [name],
+        message: `${problem} when ${setVariable} is set`,
+      });
+    for (const name of S3_VARIABLES) if (!config[name]) addIssue(name, 'is required');
+    if (config.MEDIA_DIRECTORY) addIssue('MEDIA_DIRECTORY', 'must be unset');
   });
 
 export type Config = z.infer<typeof configSchema>;

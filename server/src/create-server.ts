@@ -1,6 +1,7 @@
 import 'reflect-metadata';
 import { MAX_JSON_BODY_BYTES, MINUTE_MS } from '@dinfa/core';
 import compression from '@fastify/compress';
+import multipart from '@fastify/multipart';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import { AppModule } from './app.module';
@@ -35,6 +36,7 @@ export async function createServer(
   app.useGlobalPipes(createValidationPipe());
   app.useGlobalFilters(new ErrorFilter(logger));
   await app.register(compression, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(multipart);
   registerRequestLog(adapter.getInstance(), logger);
   registerOpenApiRoute(app);
   return app;

@@ -35,3 +35,22 @@ it('requires TRUST_PROXY when PUBLIC_URL is https', () => {
 
   expect(() => parseConfig(environment)).toThrow('TRUST_PROXY');
 });
+
+const S3_ENVIRONMENT = {
+  S3_ENDPOINT: 'https://storage.example',
+  S3_BUCKET: 'photos',
+  S3_ACCESS_KEY_ID: 'test-key',
+  S3_SECRET_ACCESS_KEY: 'test-secret',
+};
+
+it.each(Object.keys(S3_ENVIRONMENT))('requires %s with the other S3 variables', (name) => {
+  expect(() => parseConfig({ ...ENVIRONMENT, ...S3_ENVIRONMENT, [name]: undefined })).toThrow(
+    `${name}: is required`,
+  );
+});
+
+it('refuses MEDIA_DIRECTORY together with the S3 variables', () => {
+  const environment = { ...ENVIRONMENT, ...S3_ENVIRONMENT, MEDIA_DIRECTORY: 'photos' };
+
+  expect(() => parseConfig(environment)).toThrow('MEDIA_DIRECTORY: must be unset');
+});

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema, timeSchema } from '../common';
+import { mediaPathSchema } from '../community';
 import { MAX_DISPLAY_NAME_LENGTH, MAX_EMAIL_LENGTH } from './limits';
 import { signInCodeSchema } from './signInLink';
 
@@ -22,7 +23,11 @@ export const userSchema = z.object({
 export type User = z.infer<typeof userSchema>;
 
 export const userUpdateSchema = z
-  .object({ displayName: displayNameSchema, language: languageSchema })
+  .object({
+    displayName: displayNameSchema,
+    language: languageSchema,
+    avatarUrl: mediaPathSchema.nullable(),
+  })
   .partial();
 export type UserUpdate = z.infer<typeof userUpdateSchema>;
 

@@ -1,1 +1,4 @@
-export {};
+export * from './limits';
+export * from './media';
+export * from './schemas';
+export * from './text';

@@ -2,6 +2,7 @@ import type { UserUpdate } from '@dinfa/core';
 import { Injectable } from '@nestjs/common';
 import { and, eq } from 'drizzle-orm';
 import { Database, type Transaction } from '../database/database';
+import { replaceAvatar } from '../media/media.repository';
 import { accounts, signInRequests, users, type UserRow } from './accounts.tables';
 
 export interface AccountRow {
@@ -30,11 +31,16 @@ export class AccountsRepository {
     return row;
   }
 
-  async updateUser(userId: string, update: UserUpdate): Promise<void> {
-    await this.database
-      .update(users)
-      .set(update)
-      .where(and(eq(users.id, userId), eq(users.deleted, false)));
+  updateUser(userId: string, update: UserUpdate): Promise<void> {
+    const isActiveUser = and(eq(users.id, userId), eq(users.deleted, false));
+    return this.database.transaction(async (transaction) => {
+      await lockAccount(transaction, userId);
+      const [user] = await transaction.select().from(users).where(isActiveUser);
+      if (user && update.avatarUrl !== undefined && update.avatarUrl !== user.avatarUrl) {
+        await replaceAvatar(transaction, userId, update.avatarUrl);
+      }
+      await transaction.update(users).set(update).where(isActiveUser);
+    });
   }
 
   deleteAccount(userId: string, steps: readonly DeletionStep[]): Promise<void> {

@@ -10,7 +10,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { defineTimeColumn } from '../database/columns';
 
-/** The public profile. Account deletion empties the row and keeps it for soft-deleted content. */
+/** The public profile. Account deletion empties the row and marks it as deleted. */
 export const users = pgTable('users', {
   id: uuid().primaryKey(),
   displayName: text().notNull(),
@@ -33,6 +33,11 @@ export function defineOwnerColumn(): NotNull<PgUUIDBuilderInitial<''>> {
   return uuid()
     .references(() => accounts.userId, { onDelete: 'cascade' })
     .notNull();
+}
+
+/** A user id column whose row outlives that user's account. The deletion sets it to null. */
+export function defineCreatorColumn(): PgUUIDBuilderInitial<''> {
+  return uuid().references(() => accounts.userId, { onDelete: 'set null' });
 }
 
 export const sessions = pgTable(
