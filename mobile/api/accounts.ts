@@ -20,15 +20,27 @@ export interface AccountsApi {
   deleteAccount: () => Promise<void>;
 }
 
+/** The server sends an avatar as a path, and an image needs the absolute URL. */
+export function resolveAvatarUrl<Profile extends Pick<User, 'avatarUrl'>>(
+  http: HttpClient,
+  profile: Profile,
+): Profile {
+  return { ...profile, avatarUrl: profile.avatarUrl && http.origin + profile.avatarUrl };
+}
+
 export function createAccountsApi(http: HttpClient): AccountsApi {
+  const resolveUser = (user: User): User => resolveAvatarUrl(http, user);
   return {
     requestSignIn: (body) =>
       http.fetchJson(signInReceiptSchema, { method: 'POST', path: '/auth/request', body }),
     verifySignIn: (body) =>
-      http.fetchJson(sessionSchema, { method: 'POST', path: '/auth/verify', body }),
+      http
+        .fetchJson(sessionSchema, { method: 'POST', path: '/auth/verify', body })
+        .then(({ token, user }) => ({ token, user: resolveUser(user) })),
     signOut: () => http.sendRequest({ method: 'POST', path: '/auth/sign-out' }),
-    getUser: () => http.fetchJson(userSchema, { path: '/me' }),
-    updateUser: (body) => http.fetchJson(userSchema, { method: 'PATCH', path: '/me', body }),
+    getUser: () => http.fetchJson(userSchema, { path: '/me' }).then(resolveUser),
+    updateUser: (body) =>
+      http.fetchJson(userSchema, { method: 'PATCH', path: '/me', body }).then(resolveUser),
     deleteAccount: () => http.sendRequest({ method: 'DELETE', path: '/me' }),
   };
 }

@@ -7,13 +7,15 @@ import { AccountActionsCard } from '../../ui/accounts/AccountActionsCard';
 import { PreferencesCard } from '../../ui/accounts/PreferencesCard';
 import { ProfileCard } from '../../ui/accounts/ProfileCard';
 import { SignInPrompt } from '../../ui/accounts/SignInPrompt';
+import { CommunityLinksCard } from '../../ui/community/CommunityLinksCard';
 import { Screen } from '../../ui/screen/Screen';
 import { ScreenHeader } from '../../ui/screen/ScreenHeader';
 
 export default function ProfileScreen(): ReactNode {
   const { tabs } = useMessages(commonMessages);
   const messages = useMessages(accountMessages);
-  const isSignedIn = useUserId() !== null;
+  const userId = useUserId();
+  const isSignedIn = userId !== null;
   return (
     <Screen header={<ScreenHeader title={tabs.profile} isTab />}>
       {isSignedIn ? (
@@ -21,6 +23,7 @@ export default function ProfileScreen(): ReactNode {
       ) : (
         <SignInPrompt title={messages.guestTitle} message={messages.signInReason} />
       )}
+      {isSignedIn && <CommunityLinksCard userId={userId} />}
       <PreferencesCard />
       {isSignedIn && <AccountActionsCard />}
     </Screen>

@@ -66,4 +66,5 @@ export async function deleteAccount(services: Services): Promise<void> {
   clearSession(services, session);
   await services.writeQueue.discardEntries(session.userId);
   await services.drafts.removeDrafts(session.userId);
+  services.photos.deleteAllPhotos(session.userId);
 }

@@ -1,5 +1,7 @@
 import type { User } from '@dinfa/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useServices } from '../ServicesProvider';
 import { usePendingEntries } from '../writes/useWrites';
 import { createUserKey } from './profileWrites';
 import { useApi, useQueryScope, useUserId } from './useSession';
@@ -12,6 +14,7 @@ interface UserState {
 }
 
 export function useUser(): UserState {
+  const { photos } = useServices();
   const api = useApi();
   const query = useQuery({
     queryKey: createUserKey(useQueryScope()),
@@ -19,8 +22,18 @@ export function useUser(): UserState {
     enabled: useUserId() !== null,
   });
   const entries = usePendingEntries('profile');
-  const user =
-    query.data &&
-    entries.reduce((result, { write }) => ({ ...result, ...write.update }), query.data);
+  const user = useMemo(
+    () =>
+      query.data &&
+      entries.reduce(
+        (result, { write: { update, avatar } }) => ({
+          ...result,
+          ...update,
+          ...(avatar && { avatarUrl: photos.getPhotoUri(result.id, avatar.fileName) }),
+        }),
+        query.data,
+      ),
+    [query.data, entries, photos],
+  );
   return { user, isPending: entries.length > 0, query };
 }

@@ -9,7 +9,7 @@ import { QueryFallback } from '../feedback/QueryStates';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Layout';
 import { PendingPill } from '../StatusPill';
-import { Text } from '../Text';
+import { AuthorSummary } from '../community/AuthorSummary';
 
 export function ProfileCard(): ReactNode {
   const messages = useMessages(accountMessages);
@@ -18,14 +18,8 @@ export function ProfileCard(): ReactNode {
   return (
     <Card>
       <Row gap="md">
-        <Column align="flex-start" isFlexible>
-          <Text variant="subtitle" color="heading">
-            {user.displayName}
-          </Text>
-          <Text variant="caption" color="secondary">
-            {user.email}
-          </Text>
-          {isPending && <PendingPill />}
+        <Column isFlexible>
+          <AuthorSummary author={user} caption={user.email} size="large" />
         </Column>
         <IconButton
           icon={PencilSimpleIcon}
@@ -33,6 +27,11 @@ export function ProfileCard(): ReactNode {
           onPress={() => router.push('/edit-profile')}
         />
       </Row>
+      {isPending && (
+        <Row>
+          <PendingPill />
+        </Row>
+      )}
     </Card>
   );
 }

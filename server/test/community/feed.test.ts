@@ -22,17 +22,15 @@ function samplePoints(center, radiusKm: number) {
   const latRangeDeg = (1.3 * radiusKm) / 111;
   const lonRangeDeg = Math.min(180, latRangeDeg / Math.cos(toRadians(center.lat)));
   const offset = fc.noBias(fc.integer({ min: -1000, max: 1000 })).map((value) => value / 1000);
-  return fc
-    .sample(fc.tuple(offset, offset), { seed: 7, numRuns: 200 })
-    .map(([north, east]) =>
-      roundPoint(
-        {
-          lat: clampNumber(center.lat + north * latRangeDeg, -90, 90),
-          lon: wrapLongitude(center.lon + east * lonRangeDeg),
-        },
-        2,
-      ),
-    );
+  return fc.sample(fc.tuple(offset, offset), { seed: 7, numRuns: 200 }).map(([north, east]) =>
+    roundPoint(
+      {
+        lat: clampNumber(center.lat + north * latRangeDeg, -90, 90),
+        lon: wrapLongitude(center.lon + east * lonRangeDeg),
+      },
+      2,
+    ),
+  );
 }
 
 it('lists the newest post first', async ({ server }) => {

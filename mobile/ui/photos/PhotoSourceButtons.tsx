@@ -1,0 +1,79 @@
+import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
+import { ImagesIcon } from 'phosphor-react-native/src/icons/Images';
+import type { ReactNode } from 'react';
+import { Linking, StyleSheet, View } from 'react-native';
+import { commonMessages } from '../../i18n/common';
+import { composerMessages } from '../../i18n/composer';
+import { useMessages } from '../../i18n/messages';
+import type { PhotoRequest, PhotoSource } from '../../state/dependencies/photos';
+import { useServices } from '../../state/ServicesProvider';
+import { Button } from '../Button';
+import { showToast } from '../feedback/toast';
+import { useAction } from '../feedback/useAction';
+import { Row } from '../Layout';
+import { useStableCallback } from '../useStableCallback';
+
+interface Props extends Omit<PhotoRequest, 'source'> {
+  userId: string;
+  onPicked: (fileNames: string[]) => void;
+  /** Reports the time from opening the picker until the photos are compressed. */
+  onBusyChange: (isBusy: boolean) => void;
+}
+
+export function PhotoSourceButtons({
+  userId,
+  onPicked,
+  onBusyChange,
+  ...limits
+}: Props): ReactNode {
+  const { photos } = useServices();
+  const common = useMessages(commonMessages);
+  const messages = useMessages(composerMessages);
+  // The caller's state can change while a slow phone compresses the photos.
+  const reportPicked = useStableCallback(onPicked);
+
+  const pickPhotos = async (source: PhotoSource): Promise<void> => {
+    onBusyChange(true);
+    try {
+      const fileNames = await photos.pickPhotos(userId, { ...limits, source });
+      if (fileNames.length > 0) reportPicked(fileNames);
+    } finally {
+      onBusyChange(false);
+    }
+  };
+  const openSettings = useAction(() => Linking.openSettings(), {
+    title: messages.cameraDeniedTitle,
+    message: messages.cameraBlocked,
+    confirmLabel: common.openSettings,
+  });
+  const gallery = useAction(() => pickPhotos('gallery'));
+  const camera = useAction(async () => {
+    const permission = await photos.requestCameraPermission();
+    if (permission === 'granted') await pickPhotos('camera');
+    else if (permission === 'blocked') openSettings.startAction();
+    else showToast(messages.cameraDenied);
+  });
+
+  const sources = [
+    { label: messages.camera, icon: CameraIcon, action: camera },
+    { label: messages.gallery, icon: ImagesIcon, action: gallery },
+  ];
+  return (
+    <Row gap="sm" isWrapping>
+      {sources.map(({ label, icon, action }) => (
+        <View key={label} style={styles.cell}>
+          <Button
+            label={label}
+            icon={icon}
+            variant="secondary"
+            isBusy={action.isRunning}
+            isDisabled={camera.isRunning || gallery.isRunning}
+            onPress={action.startAction}
+          />
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ cell: { flexGrow: 1 } });
