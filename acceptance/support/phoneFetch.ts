@@ -1,8 +1,9 @@
 import { convertFormDataAsync } from 'expo/src/winter/fetch/convertFormData';
-import { installFormDataPatch } from 'expo/src/winter/FormData';
 import NativeFormData from 'react-native/Libraries/Network/FormData';
 import type { FakeNetwork } from '../../mobile/test/fakes/FakeNetwork';
 
+// jest-expo replaces this module with an empty mock.
+const { installFormDataPatch } = jest.requireActual('expo/src/winter/FormData');
 const nodeFetch = globalThis.fetch;
 
 async function encodeFormRequest(options: RequestInit) {

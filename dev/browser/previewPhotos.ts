@@ -42,6 +42,7 @@ export const previewPhotos: Photos = {
     };
     return Promise.all((await chooseImageFiles()).slice(0, maxCount).map(storePhoto));
   },
+  recoverPhotos: async () => [],
   getPhotoUri: (userId, fileName) => localStorage.getItem(createPhotoKey(userId, fileName)) ?? '',
   readPhoto: async (userId, fileName) => {
     const dataUrl = localStorage.getItem(createPhotoKey(userId, fileName));

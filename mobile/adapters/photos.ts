@@ -2,12 +2,13 @@ import { PHOTO_JPEG_QUALITY } from '@dinfa/core';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
   type ImagePickerResult,
 } from 'expo-image-picker';
-import type { PhotoRequest, Photos } from '../state/dependencies/photos';
+import type { PhotoLimits, PhotoRequest, Photos } from '../state/dependencies/photos';
 import { toPermissionState } from './permissions';
 
 /** In the document directory, because the system may empty the cache while a post is queued. */
@@ -47,20 +48,29 @@ async function compressPhoto(uri: string, maxEdgePx: number): Promise<File> {
   return new File(result.uri);
 }
 
+async function storePhotos(
+  userId: string,
+  { assets }: ImagePickerResult,
+  { maxCount, maxEdgePx }: PhotoLimits,
+): Promise<string[]> {
+  const directory = getUserDirectory(userId);
+  directory.create({ intermediates: true, idempotent: true });
+  const fileNames: string[] = [];
+  // Older Android pickers ignore `selectionLimit`.
+  for (const { uri } of assets?.slice(0, maxCount) ?? []) {
+    const file = await compressPhoto(uri, maxEdgePx);
+    await file.move(directory);
+    fileNames.push(file.name);
+  }
+  return fileNames;
+}
+
 export const photos: Photos = {
   requestCameraPermission: async () => toPermissionState(await requestCameraPermissionsAsync()),
-  pickPhotos: async (userId, request) => {
-    const { assets } = await launchPicker(request);
-    const directory = getUserDirectory(userId);
-    directory.create({ intermediates: true, idempotent: true });
-    const fileNames: string[] = [];
-    // Older Android pickers ignore `selectionLimit`.
-    for (const { uri } of assets?.slice(0, request.maxCount) ?? []) {
-      const file = await compressPhoto(uri, request.maxEdgePx);
-      await file.move(directory);
-      fileNames.push(file.name);
-    }
-    return fileNames;
+  pickPhotos: async (userId, request) => storePhotos(userId, await launchPicker(request), request),
+  recoverPhotos: async (userId, limits) => {
+    const result = await getPendingResultAsync();
+    return result && 'assets' in result ? storePhotos(userId, result, limits) : [];
   },
   getPhotoUri: (userId, fileName) => getPhotoFile(userId, fileName).uri,
   readPhoto: async (userId, fileName) => {

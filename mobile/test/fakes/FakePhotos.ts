@@ -11,6 +11,7 @@ export class FakePhotos implements Photos {
   cameraPermission: PermissionState = 'granted';
   /** How many photos the user tries to select in the picker. */
   selectedCount = 1;
+  recoverableCount = 0;
   readonly requests: PhotoRequest[] = [];
   readonly storedUris = new Set<string>();
 
@@ -18,11 +19,10 @@ export class FakePhotos implements Photos {
 
   pickPhotos = async (userId: string, request: PhotoRequest) => {
     this.requests.push(request);
-    const length = Math.min(this.selectedCount, request.maxCount);
-    const fileNames = Array.from({ length }, () => `${randomUUID()}.png`);
-    fileNames.forEach((fileName) => this.storedUris.add(this.getPhotoUri(userId, fileName)));
-    return fileNames;
+    return this.storePhotos(userId, Math.min(this.selectedCount, request.maxCount));
   };
+
+  recoverPhotos = async (userId: string) => this.storePhotos(userId, this.recoverableCount);
 
   getPhotoUri = (userId: string, fileName: string) => `file:///photos/${userId}/${fileName}`;
 
@@ -37,4 +37,10 @@ export class FakePhotos implements Photos {
 
   deleteAllPhotos = (userId: string) =>
     this.storedUris.forEach((uri) => uri.includes(userId) && this.storedUris.delete(uri));
+
+  private storePhotos(userId: string, count: number) {
+    const fileNames = Array.from({ length: count }, () => `${randomUUID()}.png`);
+    fileNames.forEach((fileName) => this.storedUris.add(this.getPhotoUri(userId, fileName)));
+    return fileNames;
+  }
 }

@@ -108,6 +108,14 @@ describe('form', () => {
     expect(screen.getByText('Photos (1 of 4)')).toBeOnTheScreen();
   });
 
+  it('adds the photo of a camera that outlived the app', async () => {
+    phone.photos.recoverableCount = 1;
+
+    await restartApp(phone, '/compose/new');
+
+    expect(screen.getByText('Photos (1 of 4)')).toBeOnTheScreen();
+  });
+
   it.each(['Remove photo 1', 'Discard draft'])('deletes the file on "%s"', async (label) => {
     await fillComposer(1);
 

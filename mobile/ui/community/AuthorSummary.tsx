@@ -15,12 +15,13 @@ interface Props {
 /** A member's avatar and name. Every screen shows a member through this component. */
 export function AuthorSummary({ author, caption, size = 'small' }: Props): ReactNode {
   const messages = useMessages(communityMessages);
+  const displayName = author.displayName || messages.you;
   return (
     <Row gap="md">
-      <Avatar user={author} size={size} />
+      <Avatar user={{ ...author, displayName }} size={size} />
       <Column isFlexible>
         <Text variant={size === 'large' ? 'subtitle' : 'bodyStrong'} color="heading">
-          {author.displayName || messages.you}
+          {displayName}
         </Text>
         {caption !== undefined && (
           <Text variant="caption" color="secondary">

@@ -51,11 +51,12 @@ export const PostCard = memo(function PostCard({ post, viewerPoint, isDetail }: 
   return (
     <Card>
       <ContentHeader content={post} contentType="post" onDelete={deleteAndLeave} />
+      {post.upload && <UploadStatus upload={post.upload} />}
       {post.text !== '' && text}
       {/* The server does not serve the photos of a hidden post. */}
       {post.photos.length > 0 && post.status !== 'hidden' && <PhotoGrid post={post} />}
       <PostTags post={post} viewerPoint={viewerPoint} />
-      {post.upload ? <UploadStatus upload={post.upload} /> : <PostReactions post={post} />}
+      {post.status === 'published' && <PostReactions post={post} />}
     </Card>
   );
 });

@@ -1,11 +1,11 @@
 import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
 import { ImagesIcon } from 'phosphor-react-native/src/icons/Images';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import { commonMessages } from '../../i18n/common';
 import { composerMessages } from '../../i18n/composer';
 import { useMessages } from '../../i18n/messages';
-import type { PhotoRequest, PhotoSource } from '../../state/dependencies/photos';
+import type { PhotoLimits, PhotoSource } from '../../state/dependencies/photos';
 import { useServices } from '../../state/ServicesProvider';
 import { Button } from '../Button';
 import { showToast } from '../feedback/toast';
@@ -13,7 +13,7 @@ import { useAction } from '../feedback/useAction';
 import { Row } from '../Layout';
 import { useStableCallback } from '../useStableCallback';
 
-interface Props extends Omit<PhotoRequest, 'source'> {
+interface Props extends PhotoLimits {
   userId: string;
   onPicked: (fileNames: string[]) => void;
   /** Reports the time from opening the picker until the photos are compressed. */
@@ -32,15 +32,22 @@ export function PhotoSourceButtons({
   // The caller's state can change while a slow phone compresses the photos.
   const reportPicked = useStableCallback(onPicked);
 
-  const pickPhotos = async (source: PhotoSource): Promise<void> => {
+  const receivePhotos = async (result: Promise<string[]>): Promise<void> => {
     onBusyChange(true);
     try {
-      const fileNames = await photos.pickPhotos(userId, { ...limits, source });
+      const fileNames = await result;
       if (fileNames.length > 0) reportPicked(fileNames);
     } finally {
       onBusyChange(false);
     }
   };
+  const pickPhotos = (source: PhotoSource): Promise<void> =>
+    receivePhotos(photos.pickPhotos(userId, { ...limits, source }));
+
+  const recovery = useAction(() => receivePhotos(photos.recoverPhotos(userId, limits)));
+  const startRecovery = useStableCallback(recovery.startAction);
+  useEffect(() => startRecovery(), [startRecovery]);
+
   const openSettings = useAction(() => Linking.openSettings(), {
     title: messages.cameraDeniedTitle,
     message: messages.cameraBlocked,

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { ImagesIcon } from 'phosphor-react-native/src/icons/Images';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../../state/queries/useIsOffline';
 import { createThemedStyles } from '../../theme';
@@ -8,12 +8,20 @@ import { Icon } from '../Icon';
 
 /** Fills its parent. The icon shows until the photo has loaded. */
 export function PhotoTile({ uri }: { uri: string }): ReactNode {
+  const [hasFailed, setHasFailed] = useState(false);
+  const isOffline = useIsOffline();
   // An image does not retry a failed download, so a reconnect remounts it.
-  const connectionKey = useIsOffline() ? 'offline' : 'online';
+  const attemptKey = hasFailed && !isOffline ? 'retry' : 'first';
   return (
     <View aria-hidden style={useStyles().tile}>
       <Icon glyph={ImagesIcon} size={32} weight="duotone" />
-      <Image key={connectionKey} source={uri} recyclingKey={uri} style={StyleSheet.absoluteFill} />
+      <Image
+        key={attemptKey}
+        onError={() => setHasFailed(true)}
+        source={uri}
+        recyclingKey={uri}
+        style={StyleSheet.absoluteFill}
+      />
     </View>
   );
 }

@@ -37,11 +37,18 @@ export const posts = pgTable(
     index()
       .on(table.createdAt, table.id)
       .where(sql`status = 'published'`),
-    // Holds every column that the nearby feed filters on, which allows an index-only scan.
+    // These two hold every column that a feed filters on, which allows index-only scans.
     index('posts_nearby_index')
       .on(table.cell, table.createdAt, table.id, table.lat, table.lon, table.authorId)
       .where(sql`status = 'published'`),
-    index().on(table.authorId, table.createdAt, table.id),
+    index('posts_author_index').on(
+      table.authorId,
+      table.createdAt,
+      table.id,
+      table.lat,
+      table.lon,
+      table.status,
+    ),
     index('posts_hidden_index')
       .on(table.id)
       .where(sql`status = 'hidden'`),

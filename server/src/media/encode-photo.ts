@@ -14,6 +14,9 @@ const SIGNATURE_BYTE_COUNT = 12;
 /** A progressive 40-megapixel file is decoded whole, so concurrency determines peak memory. */
 const limitEncoding = pLimit(1);
 
+// An upload is decoded only once, so the cache would only keep its pixels in memory.
+sharp.cache(false);
+
 export interface EncodedPhoto {
   photo: Buffer;
   thumbnail: Buffer;

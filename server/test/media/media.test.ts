@@ -74,7 +74,8 @@ describe('POST /media', () => {
       'JPEG, PNG or WebP',
     ],
     ['a truncated JPEG', createTruncatedJpeg, 400, 'truncated'],
-    ['a file over 10 MB', () => Buffer.alloc(MAX_PHOTO_BYTES + 1), 413, '10 MB'],
+    ['a file one byte over 10 MB', () => Buffer.alloc(MAX_PHOTO_BYTES + 1), 413, '10 MB'],
+    ['a file of 11 MB', () => Buffer.alloc(11e6), 413, '10 MB'],
     ['a decompression bomb', createDecompressionBomb, 413, '40 megapixels'],
   ])('refuses %s', async ([, createBytes, status, message], { server }) => {
     const uploader = await server.signIn();
