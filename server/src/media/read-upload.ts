@@ -1,0 +1,27 @@
+import { MAX_PHOTO_BYTES, MEGABYTE } from '@dinfa/core';
+import type { FastifyRequest } from 'fastify';
+import { ApiError } from '../http/api-error';
+
+const FORM_LIMITS = { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 10, fieldSize: 1024 };
+
+function rejectInvalidForm(cause?: unknown): never {
+  throw new ApiError(
+    'invalid_input',
+    'body must be multipart/form-data with one file in the field "file"',
+    { cause },
+  );
+}
+
+/** Returns the bytes of the multipart field `file`. */
+export async function readUpload(request: FastifyRequest): Promise<Buffer> {
+  // The plugin's own size error is lost for some chunk boundaries, so `truncated` is checked.
+  const part = await request
+    .file({ limits: FORM_LIMITS, throwFileSizeLimit: false })
+    .catch(rejectInvalidForm);
+  const bytes = await part?.toBuffer().catch(rejectInvalidForm);
+  if (!bytes || part?.fieldname !== 'file') rejectInvalidForm();
+  if (part.file.truncated) {
+    throw new ApiError('image_too_large', `file must be at most ${MAX_PHOTO_BYTES / MEGABYTE} MB`);
+  }
+  return bytes;
+}
