@@ -1,1 +1,23 @@
-export const previewDocumentPicker = {};
+import type { DocumentPicker, PickedFile } from '@dinfa/mobile/state/dependencies/documentPicker';
+
+function toPickedFile(file: File): PickedFile {
+  return {
+    name: file.name,
+    byteCount: file.size,
+    readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+  };
+}
+
+export const previewDocumentPicker: DocumentPicker = {
+  pickFile: () =>
+    new Promise((resolve) => {
+      const input = document.createElement('input');
+      input.type = 'file';
+      input.addEventListener('cancel', () => resolve(null));
+      input.addEventListener('change', () => {
+        const file = input.files?.[0];
+        resolve(file ? toPickedFile(file) : null);
+      });
+      input.click();
+    }),
+};

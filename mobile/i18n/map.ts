@@ -10,6 +10,7 @@ export const mapMessages = defineMessages({
   en: {
     map: 'Map',
     pin: 'Pin',
+    position: 'My position',
     corner: (number: number): string => `Corner ${number}`,
     insertCorner: (number: number): string => `Add a corner after corner ${number}`,
     deleteCorner: 'Delete the selected corner',
@@ -42,6 +43,7 @@ export const mapMessages = defineMessages({
   th: {
     map: 'แผนที่',
     pin: 'หมุด',
+    position: 'ตำแหน่งของฉัน',
     corner: (number) => `มุมที่ ${number}`,
     insertCorner: (number) => `เพิ่มมุมต่อจากมุมที่ ${number}`,
     deleteCorner: 'ลบมุมที่เลือก',

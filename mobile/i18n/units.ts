@@ -9,6 +9,7 @@ export const unitMessages = defineMessages({
     km: 'km',
     kmh: 'km/h',
     m2: 'm²',
+    m3: 'm³',
     hectare: 'ha',
     rai: 'rai',
     thaiArea: ({ rai, ngan, squareWa }: ThaiArea): string =>
@@ -21,6 +22,7 @@ export const unitMessages = defineMessages({
     km: 'กม.',
     kmh: 'กม./ชม.',
     m2: 'ตร.ม.',
+    m3: 'คิว',
     hectare: 'เฮกตาร์',
     rai: 'ไร่',
     thaiArea: ({ rai, ngan, squareWa }) =>

@@ -12,4 +12,6 @@ export interface Geolocation {
   requestPermission: () => Promise<PermissionState>;
   /** Resolves with null when location services are off. Without a fix it can stay pending. */
   getPosition: (precision: 'approximate' | 'precise') => Promise<Position | null>;
+  /** Reports a precise position about once a second. Resolves with the function that stops it. */
+  watchPosition: (listener: (position: Position) => void) => Promise<() => void>;
 }

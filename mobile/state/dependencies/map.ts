@@ -1,6 +1,7 @@
 import type { LatLon, Region } from '@dinfa/core';
 
-export type MarkerKind = 'pin' | 'vertex' | 'selectedVertex' | 'midpoint';
+export type MarkerKind =
+  'pin' | 'vertex' | 'selectedVertex' | 'midpoint' | 'flaggedVertex' | 'position';
 
 export interface MapMarker extends LatLon {
   id: string;

@@ -22,6 +22,13 @@ const DRAWINGS: Record<MarkerKind, ReactNode> = {
   ),
   vertex: <Circle {...CENTER} r={8} fill={mapColors.marker} {...OUTLINE} />,
   selectedVertex: <Circle {...CENTER} r={11} fill={mapColors.selectedMarker} {...OUTLINE} />,
+  flaggedVertex: <Path d="M20 8l11 19H9z" fill={mapColors.invalidEdge} {...OUTLINE} />,
+  position: (
+    <>
+      <Circle {...CENTER} r={16} fill={mapColors.fill} {...OUTLINE} />
+      <Path d="M20 4v9M20 27v9M4 20h9M27 20h9" {...OUTLINE} />
+    </>
+  ),
   midpoint: (
     <>
       <Circle {...CENTER} r={10} fill={mapColors.casing} />

@@ -28,7 +28,7 @@ export function PinEditor({ editor, radiusM, children }: Props): ReactNode {
   const fitCircle = useEffectEvent(() => {
     if (pin && radiusM) editor.focusOnPoints(getOutline(pin));
   });
-  useEffect(() => fitCircle(), [radiusM]);
+  useEffect(() => fitCircle(), [radiusM, pin?.lat, pin?.lon]);
 
   const movePinIntoView = ({ lat, lon }: LatLon): void => {
     editor.setPoints([{ lat, lon }]);

@@ -20,21 +20,27 @@ import {
   findAdjacentEdges,
   findHandleIndexes,
   getEdgeMidpoint,
+  getVertexKind,
 } from './vertexOverlays';
 
 /** A vertex marker's id is its index. A midpoint marker's id is this prefix and its edge index. */
 const MIDPOINT_ID_PREFIX = 'midpoint-';
+const POSITION_ID = 'position';
 
 interface Props {
   editor: VertexEditor;
   /** The crossings of `editor.points`. They are not recomputed during a drag. */
   crossings: readonly EdgeCrossing[];
+  /** The phone's live position, shown while the user walks the boundary. */
+  position?: LatLon | null;
+  /** Replaces the standard editing hint. */
+  hint?: string;
   /** The content of the result panel. */
   children: ReactNode;
 }
 
 /** A full-height map on which vertices are added, dragged, inserted and deleted. */
-export function PolygonEditor({ editor, crossings, children }: Props): ReactNode {
+export function PolygonEditor({ editor, crossings, position, hint, children }: Props): ReactNode {
   const { MapView } = useServices();
   const messages = useMessages(mapMessages);
   const { points, previewPoints, selectedIndex } = editor;
@@ -44,7 +50,7 @@ export function PolygonEditor({ editor, crossings, children }: Props): ReactNode
     const vertices = findHandleIndexes(points, visibleRegion).map((index): MapMarker => ({
       ...getItem(points, index),
       id: String(index),
-      kind: index === selectedIndex ? 'selectedVertex' : 'vertex',
+      kind: index === selectedIndex ? 'selectedVertex' : getVertexKind(getItem(points, index)),
       accessibilityLabel: messages.corner(index + 1),
       isDraggable: true,
     }));
@@ -68,7 +74,7 @@ export function PolygonEditor({ editor, crossings, children }: Props): ReactNode
     if (id.startsWith(MIDPOINT_ID_PREFIX)) {
       const edgeIndex = Number(id.slice(MIDPOINT_ID_PREFIX.length));
       editor.insertVertex(edgeIndex + 1, getEdgeMidpoint(points, edgeIndex));
-    } else {
+    } else if (id !== POSITION_ID) {
       editor.selectVertex(Number(id) === selectedIndex ? null : Number(id));
     }
   });
@@ -87,11 +93,14 @@ export function PolygonEditor({ editor, crossings, children }: Props): ReactNode
     return undefined;
   };
 
+  const positionMarkers: MapMarker[] = position
+    ? [{ ...position, id: POSITION_ID, kind: 'position', accessibilityLabel: messages.position }]
+    : [];
   const editingHint = markers.length === 0 ? messages.hints.zoomIn : messages.hints.editCorners;
   return (
     <MapEditorFrame
       editor={editor}
-      hint={points.length < 3 ? messages.hints.addCorners : editingHint}
+      hint={hint ?? (points.length < 3 ? messages.hints.addCorners : editingHint)}
       onLocated={(position) => editor.focusOnPoints([position])}
       onTypedPoints={addTypedPoints}
       panel={children}
@@ -100,7 +109,7 @@ export function PolygonEditor({ editor, crossings, children }: Props): ReactNode
         baseLayer="hybrid"
         accessibilityLabel={messages.map}
         focusRegion={editor.focusRegion}
-        markers={markers}
+        markers={[...positionMarkers, ...markers]}
         shapes={[
           ...createOutlineShapes('outline', previewPoints),
           ...createCrossingShapes(previewPoints, crossings),

@@ -2,12 +2,14 @@ import {
   fitRegion,
   getItem,
   getNextVertex,
+  hasPoorAccuracy,
   isInRegion,
   type EdgeCrossing,
   type LatLon,
   type Region,
+  type SurveyPoint,
 } from '@dinfa/core';
-import type { MapShape } from '../../state/dependencies/map';
+import type { MapShape, MarkerKind } from '../../state/dependencies/map';
 
 /** Each handle is a native view, and a cheap phone cannot draw thousands. */
 const MAX_HANDLE_COUNT = 100;
@@ -20,6 +22,10 @@ export function findHandleIndexes(points: readonly LatLon[], visibleRegion: Regi
     isInRegion(getItem(points, index), visibleRegion),
   );
   return visibleIndexes.length <= MAX_HANDLE_COUNT ? visibleIndexes : [];
+}
+
+export function getVertexKind(point: SurveyPoint): MarkerKind {
+  return hasPoorAccuracy(point) ? 'flaggedVertex' : 'vertex';
 }
 
 /** Returns the edges that start or end at the vertex `index`. Edge `i` starts at vertex `i`. */
