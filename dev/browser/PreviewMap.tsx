@@ -13,6 +13,7 @@ import {
   type Pixel,
   type Size,
 } from './mapCamera';
+import { PreviewTileLayer } from './PreviewTileLayer';
 import { trackPointer } from './trackPointer';
 
 const BACKGROUND_COLORS = { hybrid: '#5B7553', standard: '#DCE6D5' };
@@ -114,6 +115,7 @@ export function PreviewMap(props: MapProps): ReactNode {
         onPointerDown={trackMapPointer}
         onWheel={zoomCamera}
       >
+        {props.tileLayer && <PreviewTileLayer {...props.tileLayer} camera={camera} size={size} />}
         {shapes.map((shape) => (
           <ShapePath key={shape.id} shape={shape} camera={camera} />
         ))}

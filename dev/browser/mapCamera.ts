@@ -16,7 +16,7 @@ export interface Camera {
   pixelsPerDegree: number;
 }
 
-function toMercatorY(lat: number): number {
+export function toMercatorY(lat: number): number {
   return toDegrees(Math.asinh(Math.tan(toRadians(lat))));
 }
 

@@ -5,11 +5,12 @@ import type { MapProps } from '../../state/dependencies/map';
 import { fromLatLng, fromNativeRegion, toNativeRegion } from './conversions';
 import { GoogleMarker } from './GoogleMarker';
 import { GoogleShape } from './GoogleShape';
+import { GoogleTileLayer } from './GoogleTileLayer';
 
 const CAMERA_ANIMATION_MS = 180;
 
 export function GoogleMap(props: MapProps): ReactNode {
-  const { focusRegion, isStatic = false, markers = [], shapes = [] } = props;
+  const { focusRegion, isStatic = false, markers = [], shapes = [], tileLayer } = props;
   const mapRef = useRef<NativeMapView>(null);
   const [isReady, setIsReady] = useState(false);
 
@@ -32,6 +33,8 @@ export function GoogleMap(props: MapProps): ReactNode {
       mapType={props.baseLayer}
       scrollEnabled={!isStatic}
       zoomEnabled={!isStatic}
+      // A dense screen can request tiles one level above the camera's zoom.
+      maxZoomLevel={tileLayer && tileLayer.maxZoom - 1}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
@@ -55,6 +58,7 @@ export function GoogleMap(props: MapProps): ReactNode {
           onMarkerDragEnd={props.onMarkerDragEnd}
         />
       ))}
+      {tileLayer && <GoogleTileLayer {...tileLayer} />}
     </NativeMapView>
   );
 }

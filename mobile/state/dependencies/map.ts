@@ -16,6 +16,16 @@ export interface MapShape {
   points: readonly LatLon[];
 }
 
+/** Raster tiles between the base layer and the shapes. */
+export interface TileLayer {
+  /** The visible tiles, as a URL with the placeholders {z}, {x} and {y}. */
+  urlTemplate: string;
+  /** Templates to keep loaded where the platform can. They may include `urlTemplate`. */
+  preloadedUrlTemplates?: readonly string[];
+  /** The highest zoom that has tiles. The camera stays below it. */
+  maxZoom: number;
+}
+
 export interface MarkerHandlers {
   onMarkerPress?: (markerId: string) => void;
   onMarkerDrag?: (markerId: string, point: LatLon) => void;
@@ -30,6 +40,7 @@ export interface MapProps extends MarkerHandlers {
   accessibilityLabel: string;
   markers?: readonly MapMarker[];
   shapes?: readonly MapShape[];
+  tileLayer?: TileLayer;
   /** Turns gestures off, for a map inside a scroll view. */
   isStatic?: boolean;
   onPress?: (point: LatLon) => void;

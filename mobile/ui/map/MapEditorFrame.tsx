@@ -14,6 +14,7 @@ import { Row } from '../Layout';
 import { useLocateAction } from '../location/useLocateAction';
 import { Text } from '../Text';
 import { CoordinatesForm, type TypedPointsHandler } from './CoordinatesForm';
+import { MapArea } from './MapArea';
 import { MapPanel } from './MapPanel';
 
 interface Props {
@@ -42,7 +43,7 @@ export function MapEditorFrame({
   const { selectedIndex } = editor;
   return (
     <>
-      <View style={styles.map}>
+      <MapArea>
         {children}
         <View style={styles.hint}>
           <Text variant="smallLabel" color="heading" isCentered>
@@ -81,7 +82,7 @@ export function MapEditorFrame({
             onPress={locate.startAction}
           />
         </Row>
-      </View>
+      </MapArea>
       <MapPanel>
         {isTyping ? (
           <CoordinatesForm onSubmit={onTypedPoints} onClose={() => setIsTyping(false)} />
@@ -94,13 +95,6 @@ export function MapEditorFrame({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  map: {
-    flex: 1,
-    overflow: 'hidden',
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-    backgroundColor: colors.divider,
-  },
   hint: {
     alignSelf: 'center',
     margin: spacing.md,

@@ -52,6 +52,8 @@ export const PointStrip = memo(function PointStrip({
 
 const useStyles = createThemedStyles((colors) => ({
   cell: {
+    // FlashList scrolls to a new cell by the mean width, so the widths should be equal.
+    minWidth: 244,
     marginRight: spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radii.cell,

@@ -1,0 +1,57 @@
+import { MEGABYTE, SATELLITE_MISS_RATE_LIMIT } from '@dinfa/core';
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../common/clock';
+import { ApiError, createNotFoundError } from '../http/api-error';
+import { RateLimitsService } from '../rate-limits/rate-limits.service';
+import { FramesService } from './frames.service';
+import { SatelliteSource } from './satellite-source';
+import { createTileKey, findSourceTile, type TileAddress } from './tile-address';
+import { TileCache } from './tile-cache';
+import { decodeSourceTile, encodeTile } from './tile-image';
+
+const SOURCE_CACHE_BYTES = 96 * MEGABYTE;
+const PNG_CACHE_BYTES = 64 * MEGABYTE;
+
+@Injectable()
+export class TilesService {
+  private readonly sourcePixels: TileCache;
+  private readonly pngs: TileCache;
+
+  constructor(
+    private readonly source: SatelliteSource,
+    private readonly frames: FramesService,
+    private readonly rateLimits: RateLimitsService,
+    clock: Clock,
+  ) {
+    this.sourcePixels = new TileCache(SOURCE_CACHE_BYTES, clock);
+    this.pngs = new TileCache(PNG_CACHE_BYTES, clock);
+  }
+
+  /** `getClientIp` parses proxy headers, so it is called only when the source is needed. */
+  async getTilePng(tile: TileAddress, getClientIp: () => string): Promise<Buffer> {
+    const timesMs = await this.frames.listAvailableTimes(tile.layer);
+    if (!timesMs.includes(tile.timeMs)) throw createNotFoundError('Frame', String(tile.timeMs));
+    const png = await this.pngs.getTile(tile, () => this.renderTile(tile, getClientIp));
+    if (!png) throw createNotFoundError('Tile', createTileKey(tile));
+    return png;
+  }
+
+  private async renderTile(tile: TileAddress, getClientIp: () => string): Promise<Buffer | null> {
+    const sourceTile = findSourceTile(tile);
+    const pixels = await this.sourcePixels.getTile(sourceTile, () =>
+      this.downloadPixels(sourceTile, getClientIp()),
+    );
+    return pixels && encodeTile(pixels, tile);
+  }
+
+  private async downloadPixels(sourceTile: TileAddress, clientIp: string): Promise<Buffer | null> {
+    await this.rateLimits.consumeQuota(SATELLITE_MISS_RATE_LIMIT, clientIp);
+    try {
+      const image = await this.source.fetchTile(sourceTile);
+      return image && (await decodeSourceTile(image));
+    } catch (cause) {
+      const message = `The satellite source failed for tile ${createTileKey(sourceTile)}`;
+      throw new ApiError('service_unavailable', message, { cause });
+    }
+  }
+}
