@@ -1,6 +1,7 @@
 import type { LatLon, Region } from '@dinfa/core';
 
-export type MarkerKind = 'pin' | 'vertex' | 'selectedVertex' | 'midpoint';
+export type MarkerKind =
+  'pin' | 'vertex' | 'selectedVertex' | 'midpoint' | 'flaggedVertex' | 'position';
 
 export interface MapMarker extends LatLon {
   id: string;
@@ -13,6 +14,16 @@ export interface MapShape {
   id: string;
   kind: 'polygon' | 'line' | 'invalidEdge';
   points: readonly LatLon[];
+}
+
+/** Raster tiles between the base layer and the shapes. */
+export interface TileLayer {
+  /** The visible tiles, as a URL with the placeholders {z}, {x} and {y}. */
+  urlTemplate: string;
+  /** Templates to keep loaded where the platform can. They may include `urlTemplate`. */
+  preloadedUrlTemplates?: readonly string[];
+  /** The highest zoom that has tiles. The camera stays below it. */
+  maxZoom: number;
 }
 
 export interface MarkerHandlers {
@@ -29,6 +40,7 @@ export interface MapProps extends MarkerHandlers {
   accessibilityLabel: string;
   markers?: readonly MapMarker[];
   shapes?: readonly MapShape[];
+  tileLayer?: TileLayer;
   /** Turns gestures off, for a map inside a scroll view. */
   isStatic?: boolean;
   onPress?: (point: LatLon) => void;
