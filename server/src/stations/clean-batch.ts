@@ -10,7 +10,8 @@ import {
 } from '@dinfa/core';
 import type { IngestRequest } from './ingest-schemas';
 
-export const READING_RETENTION_MS = 5 * 365 * DAY_MS;
+/** An older time comes from a clock that has been reset. */
+const MAX_READING_AGE_MS = 5 * 365 * DAY_MS;
 const MAX_CLOCK_LEAD_MS = 10 * MINUTE_MS;
 /** Rounding also prevents an underflow error in a `real` column. */
 const STORED_DECIMAL_COUNT = 4;
@@ -75,7 +76,7 @@ function cleanTimeMs(time: string | null | undefined, now: Date): number | null 
   if (!time) return null;
   const timeMs = Date.parse(time);
   const ageMs = now.getTime() - timeMs;
-  return ageMs >= -MAX_CLOCK_LEAD_MS && ageMs <= READING_RETENTION_MS ? timeMs : null;
+  return ageMs >= -MAX_CLOCK_LEAD_MS && ageMs <= MAX_READING_AGE_MS ? timeMs : null;
 }
 
 function cleanPosition({ lat, lon }: IngestRequest): LatLon | null {

@@ -1,8 +1,7 @@
 import { getItem, HOUR_MS, type ReadingBucket, type StationDetail } from '@dinfa/core';
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, getTableColumns, gte, lt, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gte, sql, type SQL } from 'drizzle-orm';
 import { Database } from '../database/database';
-import { deviceReadings, externalDevices } from './devices.tables';
 import type { HistoryWindow } from './history-window';
 import type { PreparedQuery } from './prepared-query';
 import {
@@ -11,7 +10,7 @@ import {
   type ReadingRow,
 } from './readings.tables';
 import { BUCKET_FIELDS, floorTime, selectRollupColumns } from './rollups';
-import { stations, type StationRow } from './stations.tables';
+import type { StationRow } from './stations.tables';
 
 type BucketRow = Omit<ReadingBucket, 'time'> & { time: Date };
 
@@ -80,19 +79,5 @@ export class ReadingsRepository {
       from: new Date(fromMs),
       rollupsFrom: bucketMs >= HOUR_MS ? firstWholeHour : 'infinity',
     });
-  }
-
-  async deleteReadingsBefore(time: Date): Promise<void> {
-    // Listing every id lets PostgreSQL use the primary keys instead of scanning the tables.
-    const anyStationId = sql`any(array(select id from ${stations}))`;
-    const anyDeviceId = sql`any(array(select id from ${externalDevices}))`;
-    for (const table of [readings, rollups]) {
-      await this.database
-        .delete(table)
-        .where(and(eq(table.stationId, anyStationId), lt(table.time, time)));
-    }
-    await this.database
-      .delete(deviceReadings)
-      .where(and(eq(deviceReadings.deviceId, anyDeviceId), lt(deviceReadings.time, time)));
   }
 }

@@ -19,9 +19,7 @@ import { AccountsService } from '../accounts/accounts.service';
 import { Clock } from '../common/clock';
 import { ApiError, createNotFoundError } from '../http/api-error';
 import { createPage, type Cursor } from '../http/paging';
-import { JobsService } from '../jobs/jobs.service';
 import { RateLimitsService } from '../rate-limits/rate-limits.service';
-import { READING_RETENTION_MS } from './clean-batch';
 import { hashPairingCode } from './credentials';
 import { DevicesService } from './devices.service';
 import { createHistoryWindow, toHistory } from './history-window';
@@ -59,16 +57,12 @@ export class StationsService implements OnModuleInit {
     private readonly devices: DevicesService,
     private readonly accounts: AccountsService,
     private readonly rateLimits: RateLimitsService,
-    private readonly jobs: JobsService,
     private readonly clock: Clock,
   ) {}
 
   onModuleInit(): void {
     this.accounts.registerDeletionStep((transaction, userId) =>
       this.repository.unlinkAllStations(transaction, userId, this.clock.getNow()),
-    );
-    this.jobs.scheduleJob('delete_old_station_readings', '40 19 * * *', (scheduledAt) =>
-      this.readings.deleteReadingsBefore(addMilliseconds(scheduledAt, -READING_RETENTION_MS)),
     );
   }
 

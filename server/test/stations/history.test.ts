@@ -1,4 +1,4 @@
-import { calculateSum, DAY_MS, MINUTE_MS, READING_RANGE_NAMES, READING_RANGES } from '@dinfa/core';
+import { calculateSum, MINUTE_MS, READING_RANGE_NAMES, READING_RANGES } from '@dinfa/core';
 import { describe, expect } from 'vitest';
 import { it } from './fixtures';
 
@@ -108,20 +108,3 @@ it('summarizes rain and PM2.5 over the last 24 hours', async ({ station }) => {
 it('refuses an unknown range', async ({ station }) => {
   expect((await station.owner.get(`${station.path}/readings?range=2d`)).status).toBe(400);
 });
-
-it.for(['station_readings', 'station_rollups', 'device_readings'])(
-  'deletes rows older than five years from %s',
-  async (table, { server, station }) => {
-    await station.addDevice();
-    const readings = [station.buildReading(3 * 24 * 60), station.buildReading(20)];
-    const deviceReadings = readings.map(({ time }) => ({ time, slot: 1, value: 1 }));
-    await station.sendBatch({ readings, deviceReadings });
-    server.clock.advanceTime((5 * 365 - 1) * DAY_MS);
-
-    await server.runScheduledJob('delete_old_station_readings');
-
-    expect(await server.queryRows(`select time from ${table}`)).toEqual([
-      { time: new Date('2027-01-07T03:00:00Z') },
-    ]);
-  },
-);
