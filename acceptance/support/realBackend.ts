@@ -1,5 +1,6 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { notifyManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import { createApi } from '../../mobile/api/createApi';
 import { createFakeDevice } from '../../mobile/test/fakes/createFakeDevice';
@@ -65,5 +66,6 @@ export async function launchApp(phone: Device, initialUrl?: string) {
   jest.useRealTimers();
   // Responses and animation frames arrive at any time, so `act` cannot enclose their updates.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  notifyManager.setNotifyFunction((notify) => notify());
   await act(async () => {});
 }

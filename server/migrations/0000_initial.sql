@@ -131,6 +131,23 @@ CREATE TABLE "reports" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "station_corrections" (
+	"station_id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"model" json NOT NULL,
+	"last_hour_at" timestamp (3) with time zone NOT NULL,
+	"result" json
+);
+--> statement-breakpoint
+CREATE TABLE "station_forecasts" (
+	"station_id" uuid NOT NULL,
+	"start_time" timestamp (3) with time zone NOT NULL,
+	"model_temperatures" json NOT NULL,
+	CONSTRAINT "station_forecasts_station_id_start_time_pk" PRIMARY KEY("station_id","start_time")
+);
+--> statement-breakpoint
 CREATE TABLE "forecasts" (
 	"place_key" text PRIMARY KEY NOT NULL,
 	"fetched_at" timestamp (3) with time zone NOT NULL,
@@ -349,6 +366,9 @@ ALTER TABLE "likes" ADD CONSTRAINT "likes_post_id_posts_id_fk" FOREIGN KEY ("pos
 ALTER TABLE "likes" ADD CONSTRAINT "likes_user_id_accounts_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."accounts"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_accounts_user_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."accounts"("user_id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_accounts_user_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."accounts"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "station_corrections" ADD CONSTRAINT "station_corrections_station_id_stations_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."stations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "station_corrections" ADD CONSTRAINT "station_corrections_owner_id_accounts_user_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "station_forecasts" ADD CONSTRAINT "station_forecasts_station_id_station_corrections_station_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."station_corrections"("station_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "measurements" ADD CONSTRAINT "measurements_owner_id_accounts_user_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_accounts_user_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."accounts"("user_id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -379,6 +399,7 @@ CREATE INDEX "posts_author_index" ON "posts" USING btree ("author_id","created_a
 CREATE INDEX "posts_hidden_index" ON "posts" USING btree ("id") WHERE status = 'hidden';--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_target_id_target_type_reporter_id_index" ON "reports" USING btree ("target_id","target_type","reporter_id") WHERE is_open;--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "station_corrections_owner_id_index" ON "station_corrections" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "measurements_owner_id_created_at_id_index" ON "measurements" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "media_uploader_id_index" ON "media" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "media_post_id_index" ON "media" USING btree ("post_id");--> statement-breakpoint

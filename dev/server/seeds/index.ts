@@ -5,6 +5,7 @@ import { Database } from '../../../server/src/database/database';
 import { DEMO_USERS } from '../../demo';
 import { seedAlerts } from './alerts';
 import { seedCommunity } from './community';
+import { seedCorrection } from './correction';
 import { seedPlots } from './plots';
 import { seedStations } from './stations';
 
@@ -33,5 +34,6 @@ export async function seedDatabase(app: INestApplicationContext): Promise<void> 
   await seedPlots(context);
   await seedAlerts(context);
   await seedStations(context);
+  await seedCorrection(context);
   await seedCommunity(context);
 }

@@ -10,6 +10,7 @@ import {
 } from '@dinfa/core';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock';
+import { CorrectionService } from '../correction/correction.service';
 import { ForecastService } from '../forecast/forecast.service';
 import { ApiError, createNotFoundError } from '../http/api-error';
 import { createPage, type Cursor } from '../http/paging';
@@ -41,6 +42,7 @@ export class PlotsService {
   constructor(
     private readonly repository: PlotsRepository,
     private readonly forecasts: ForecastService,
+    private readonly corrections: CorrectionService,
     private readonly clock: Clock,
   ) {}
 
@@ -56,8 +58,9 @@ export class PlotsService {
   }
 
   async getPlotForecast(ownerId: string, id: string, clientIp: string): Promise<Forecast> {
-    const plot = await this.getPlot(ownerId, id);
-    return this.forecasts.getForecast(getPlotCenter(plot), clientIp);
+    const center = getPlotCenter(await this.getPlot(ownerId, id));
+    const forecast = await this.forecasts.getForecast(center, clientIp);
+    return this.corrections.correctForecast(forecast, ownerId, center);
   }
 
   async createPlot(ownerId: string, plot: NewPlot): Promise<Plot> {
