@@ -1,9 +1,9 @@
+import type { User } from '@dinfa/core';
 import { z } from 'zod';
 import { useDraft } from '../drafts/useDraft';
 import { useServices } from '../ServicesProvider';
 import { useEnqueueWrite } from '../writes/useWrites';
 import { createProfileWrite } from './profileWrites';
-import type { User } from '@dinfa/core';
 
 /** An absent field is unchanged. A null `avatarFileName` removes the avatar. */
 const profileChangesSchema = z

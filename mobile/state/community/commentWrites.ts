@@ -1,7 +1,6 @@
 import { commentTextSchema, idSchema } from '@dinfa/core';
 import { z } from 'zod';
 import { isRequestError } from '../../api/errors';
-import { createDraftKey } from '../drafts/DraftStore';
 import { ignoreNotFound, type WriteContext } from '../writes/writeContext';
 import { addCachedComment, removeCachedComment, updateCachedPost } from './communityCache';
 

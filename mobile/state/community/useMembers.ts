@@ -2,11 +2,11 @@ import type { Author, Member } from '@dinfa/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { isRejection } from '../../api/errors';
 import { useApi, useQueryScope, useUserId } from '../accounts/useSession';
+import { useServices } from '../ServicesProvider';
+import { removeItem, upsertItem } from '../writes/listUpdates';
 import { createBlockedMembersKey, createMemberKey } from './communityCache';
 import { applyBlock, applyFollow } from './relationWrites';
 import { usePendingBlocks, usePendingRelation } from './useRelations';
-import { useServices } from '../ServicesProvider';
-import { removeItem, upsertItem } from '../writes/listUpdates';
 
 interface MemberState {
   /** The member with the queued follow and block applied. */

@@ -5,11 +5,11 @@ import { accountMessages } from '../../i18n/accounts';
 import { useMessages } from '../../i18n/messages';
 import { useUser } from '../../state/accounts/useUser';
 import { Card } from '../Card';
+import { AuthorSummary } from '../community/AuthorSummary';
 import { QueryFallback } from '../feedback/QueryStates';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Layout';
 import { PendingPill } from '../StatusPill';
-import { AuthorSummary } from '../community/AuthorSummary';
 
 export function ProfileCard(): ReactNode {
   const messages = useMessages(accountMessages);

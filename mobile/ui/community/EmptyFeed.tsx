@@ -1,7 +1,7 @@
+import { router } from 'expo-router';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import type { ReactNode } from 'react';
-import { router } from 'expo-router';
 import { communityMessages } from '../../i18n/community';
 import { locationMessages } from '../../i18n/location';
 import { useMessages } from '../../i18n/messages';
