@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { RouteAccess, RouteAccessTable } from '../support/route-access';
-import { buildPost, buildReport, createComment, createPost } from './requests';
+import { buildPost, buildReport, createComment, createPost, NEARBY_FEED } from './requests';
 
 const likeAccess: RouteAccess = {
   kind: 'anyUser',
@@ -25,10 +25,25 @@ function defineRelationAccess(relation: string): RouteAccess {
 }
 
 export default {
-  'GET /posts': { kind: 'public' },
-  'GET /posts/{id}': { kind: 'public' },
-  'GET /posts/{id}/comments': { kind: 'public' },
-  'GET /users/{id}': { kind: 'public' },
+  'GET /posts': {
+    kind: 'public',
+    createRequest: async (owner) => {
+      await createPost(owner);
+      return { path: NEARBY_FEED };
+    },
+  },
+  'GET /posts/{id}': {
+    kind: 'public',
+    createRequest: async (owner) => ({ path: `/posts/${(await createPost(owner)).id}` }),
+  },
+  'GET /posts/{id}/comments': {
+    kind: 'public',
+    createRequest: async (owner) => ({ path: `/posts/${(await createPost(owner)).id}/comments` }),
+  },
+  'GET /users/{id}': {
+    kind: 'public',
+    createRequest: async (owner) => ({ path: `/users/${owner.user.id}` }),
+  },
   'POST /posts': {
     kind: 'ownRow',
     createRequest: async (owner) => ({

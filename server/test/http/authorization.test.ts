@@ -62,3 +62,13 @@ it.for(listRoutes('anyUser'))(
     expect((await owner.get('/me')).body).toEqual(accountBefore);
   },
 );
+
+it.for(listRoutes('public'))(
+  '$route needs no session',
+  async ({ method, createRequest }, { server }) => {
+    const { path, body, token } = await createRequest(await server.signIn(), server);
+    const client = server.guest.withHeaders(token ? { authorization: `Bearer ${token}` } : {});
+
+    expect((await client.sendRequest(method, path, body)).status).toBe(200);
+  },
+);

@@ -1,3 +1,5 @@
 import type { RouteAccessTable } from '../support/route-access';
 
-export default { 'GET /health': { kind: 'public' } } satisfies RouteAccessTable;
+export default {
+  'GET /health': { kind: 'public', createRequest: async () => ({ path: '/health' }) },
+} satisfies RouteAccessTable;

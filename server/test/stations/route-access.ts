@@ -22,7 +22,21 @@ function defineDeviceRoute(pathSuffix = '', body?: unknown): RouteAccess {
 }
 
 export default {
-  'POST /station/ingest': { kind: 'public' },
+  'POST /station/ingest': {
+    kind: 'public',
+    createRequest: async (owner, server) => {
+      const { serial, secret, buildReading, addDevice } = await createLinkedStation(owner, server);
+      await addDevice();
+      const body = {
+        serial,
+        lat: 16,
+        lon: 103,
+        readings: [buildReading(1, { tempC: 30, windMs: 2, windDirDeg: 90 })],
+        deviceReadings: [buildReading(1, { slot: 1, value: 1, unit: '%' })],
+      };
+      return { path: '/station/ingest', body, token: secret };
+    },
+  },
   'POST /stations/link': {
     kind: 'anyUser',
     createRequest: async (_, server) => {

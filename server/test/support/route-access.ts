@@ -1,20 +1,23 @@
 import type { TestServer, TestUser } from './test-server';
 
-/** Creates a row for `owner` and returns a request that addresses that row. */
-export type OwnedRequestFactory = (
-  owner: TestUser,
-  server: TestServer,
-) => Promise<{ path: string; body?: unknown }>;
+interface ValidRequest {
+  path: string;
+  body?: unknown;
+  /** A bearer token that is not a session's. */
+  token?: string;
+}
 
-export type RouteAccess =
-  /** Guests can call the route. */
-  | { kind: 'public' }
-  /** The route acts on the caller's own account or on public content, for any signed-in user. */
-  | { kind: 'anyUser'; createRequest: OwnedRequestFactory }
-  /** The route lists the caller's rows, so another user gets an empty list. */
-  | { kind: 'ownList'; createRequest: OwnedRequestFactory }
-  /** The route addresses one user's row, so another user gets 404. */
-  | { kind: 'ownRow'; createRequest: OwnedRequestFactory };
+export interface RouteAccess {
+  /**
+   * - `public`: guests can call the route.
+   * - `anyUser`: it acts on the caller's own account or on public content.
+   * - `ownList`: it lists the caller's rows, so another user gets an empty list.
+   * - `ownRow`: it addresses one user's row, so another user gets 404.
+   */
+  kind: 'public' | 'anyUser' | 'ownList' | 'ownRow';
+  /** Creates the rows that the route needs for `owner`, and returns a request for them. */
+  createRequest: (owner: TestUser, server: TestServer) => Promise<ValidRequest>;
+}
 
 /** The default export of each `<feature>/route-access.ts`. A key is "METHOD /openapi/{path}". */
 export type RouteAccessTable = Record<string, RouteAccess>;
