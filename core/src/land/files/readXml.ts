@@ -22,7 +22,8 @@ function assertPosition(values: string[]): void {
 
 export function readKmlFeatures(text: string): unknown[] {
   const document = parseXml(text);
-  for (const element of document.getElementsByTagName('coordinates')) {
+  // A live list would search the whole document again after each change to it.
+  for (const element of Array.from(document.getElementsByTagName('coordinates'))) {
     // Google Earth accepts spaces around the commas of a position, and togeojson does not.
     const values = (element.textContent ?? '').split(',').map((value) => value.trim());
     const coordinates = values.join(',');
