@@ -29,14 +29,14 @@ export class TilesService {
 
   /** `getClientIp` parses proxy headers, so it is called only when the source is needed. */
   async getTilePng(tile: TileAddress, getClientIp: () => string): Promise<Buffer> {
-    const timesMs = await this.frames.listAvailableTimes(tile.layer);
-    if (!timesMs.includes(tile.timeMs)) throw createNotFoundError('Frame', String(tile.timeMs));
     const png = await this.pngs.getTile(tile, () => this.renderTile(tile, getClientIp));
     if (!png) throw createNotFoundError('Tile', createTileKey(tile));
     return png;
   }
 
   private async renderTile(tile: TileAddress, getClientIp: () => string): Promise<Buffer | null> {
+    const timesMs = await this.frames.listAvailableTimes(tile.layer);
+    if (!timesMs.includes(tile.timeMs)) throw createNotFoundError('Frame', String(tile.timeMs));
     const sourceTile = findSourceTile(tile);
     const pixels = await this.sourcePixels.getTile(sourceTile, () =>
       this.downloadPixels(sourceTile, getClientIp()),
