@@ -8,7 +8,7 @@ import { runConcurrently } from '../support/http-client';
 import { it } from './fixtures';
 import { createRule, listEvents, runEvaluator } from './requests';
 
-it('check 7: 15 mm at +5 h gives one event and one push, and a second run adds nothing', async ({
+it('creates one event and one push for 15 mm at +5 h, and nothing on the next run', async ({
   server,
   grower,
 }) => {
