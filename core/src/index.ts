@@ -7,5 +7,6 @@ export * from './forecast';
 export * from './geometry';
 export * from './land';
 export * from './plots';
+export * from './purchases';
 export * from './satellite';
 export * from './stations';

@@ -1,6 +1,8 @@
 import { createApi } from '@dinfa/mobile/api/createApi';
 import { registerApp } from '@dinfa/mobile/registerApp';
+import { FakeBilling } from '../fakes/FakeBilling';
 import { browserStorage } from './browserStorage';
+import { choosePurchaseOutcome } from './choosePurchaseOutcome';
 import { previewDocumentPicker } from './previewDocumentPicker';
 import { previewGeolocation } from './previewGeolocation';
 import { PreviewMap } from './PreviewMap';
@@ -31,6 +33,7 @@ registerApp({
   documentPicker: previewDocumentPicker,
   photos: previewPhotos,
   qrScanner: previewQrScanner,
+  billing: new FakeBilling(choosePurchaseOutcome),
   MapView: PreviewMap,
   deviceLanguage: navigator.language.startsWith('th') ? 'th' : 'en',
   playHapticTap: async () => {},

@@ -10,6 +10,7 @@ import { findLanAddress } from '../lan-address';
 import { createDevSatelliteSource } from './demo-satellite-source';
 import { demoWeatherSource } from './demo-weather-source';
 import { createDevMediaStorage } from './dev-media-storage';
+import { createFakeStores } from './fake-stores';
 import { printingMailer } from './printing-mailer';
 import { printingPushSender } from './printing-push-sender';
 import { seedDatabase } from './seeds';
@@ -33,6 +34,7 @@ try {
     pushSenderFactory: { createSender: () => printingPushSender },
     satelliteSource: createDevSatelliteSource(),
     mediaStorage: createDevMediaStorage(),
+    stores: createFakeStores(),
     weatherSource: OPEN_METEO_URL
       ? new OpenMeteoSource({ origin: OPEN_METEO_URL, apiKey: OPEN_METEO_API_KEY }, logger)
       : demoWeatherSource,

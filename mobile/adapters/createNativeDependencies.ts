@@ -6,8 +6,9 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import { createApi } from '../api/createApi';
 import type { AppDependencies } from '../state/dependencies';
+import { createBilling } from './billing';
 import { confirmAction } from './confirmAction';
-import { crashReporter } from './crashReporter';
+import { startCrashReporter } from './crashReporter';
 import { documentPicker } from './documentPicker';
 import { geolocation } from './geolocation';
 import { GoogleMap } from './map/GoogleMap';
@@ -24,11 +25,12 @@ export function createNativeDependencies(apiUrl: string): AppDependencies {
     secureStorage,
     geolocation,
     notifications,
-    crashReporter,
+    crashReporter: startCrashReporter(),
     sharing,
     documentPicker,
     photos,
     qrScanner,
+    billing: createBilling(),
     MapView: GoogleMap,
     deviceLanguage: getLocales()[0].languageCode === 'th' ? 'th' : 'en',
     playHapticTap: () => impactAsync(ImpactFeedbackStyle.Light),

@@ -5,6 +5,7 @@ import { createForecastApi, type ForecastApi } from './forecast';
 import { HttpClient, type Credentials } from './httpClient';
 import { createMeasurementsApi, type MeasurementsApi } from './measurements';
 import { createPlotsApi, type PlotsApi } from './plots';
+import { createPurchasesApi, type PurchasesApi } from './purchases';
 import { createSatelliteApi, type SatelliteApi } from './satellite';
 import { createStationsApi, type StationsApi } from './stations';
 
@@ -17,6 +18,7 @@ export interface Api {
   community: CommunityApi;
   satellite: SatelliteApi;
   measurements: MeasurementsApi;
+  purchases: PurchasesApi;
 }
 
 /** Creates a client for one session, or for a guest when `credentials` is null. */
@@ -31,5 +33,6 @@ export function createApi(apiUrl: string, credentials: Credentials | null): Api 
     community: createCommunityApi(http),
     satellite: createSatelliteApi(http),
     measurements: createMeasurementsApi(http),
+    purchases: createPurchasesApi(http),
   };
 }

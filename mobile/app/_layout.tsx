@@ -1,9 +1,10 @@
 import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
+import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { fontAssets, useColors } from '../theme';
+import { CrashScreen } from '../ui/feedback/CrashScreen';
 import { ToastHost } from '../ui/feedback/toast';
 import { useRejectedWriteToasts } from '../ui/feedback/useRejectedWriteToasts';
 import { Appearance } from '../ui/screen/Appearance';
@@ -28,6 +29,15 @@ function RootStack(): ReactNode {
         route.name.startsWith('sheets/') ? SHEET_OPTIONS : pageOptions
       }
     />
+  );
+}
+
+/** expo-router renders this instead of the layout when a screen throws. */
+export function ErrorBoundary(props: ErrorBoundaryProps): ReactNode {
+  return (
+    <Appearance>
+      <CrashScreen {...props} />
+    </Appearance>
   );
 }
 

@@ -38,7 +38,7 @@ export const accountMessages = defineMessages({
     deleteAccount: 'Delete account',
     deleteAccountTitle: 'Delete your account?',
     deleteAccountMessage:
-      'Your profile, plots, measurements, alerts, posts and comments are deleted and your stations are unlinked. This cannot be undone.',
+      'Your profile, plots, measurements, alerts, posts, comments and Store purchases are deleted and your stations are unlinked. This cannot be undone.',
     accountDeleted: 'Your account has been deleted.',
   },
   th: {
@@ -76,7 +76,7 @@ export const accountMessages = defineMessages({
     deleteAccount: 'ลบบัญชี',
     deleteAccountTitle: 'ลบบัญชีของคุณไหม',
     deleteAccountMessage:
-      'โปรไฟล์ แปลง ผลการวัด การแจ้งเตือน โพสต์ และความคิดเห็นจะถูกลบ และสถานีจะถูกยกเลิกการเชื่อม กู้คืนไม่ได้',
+      'โปรไฟล์ แปลง ผลการวัด การแจ้งเตือน โพสต์ ความคิดเห็น และรายการที่ซื้อจะถูกลบ และสถานีจะถูกยกเลิกการเชื่อม กู้คืนไม่ได้',
     accountDeleted: 'ลบบัญชีของคุณแล้ว',
   },
 });

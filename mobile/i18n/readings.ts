@@ -46,7 +46,7 @@ export const readingMessages = defineMessages({
       veryUnhealthy: 'Affects health',
     } satisfies Record<Pm25Band, string>,
     range: 'Period',
-    ranges: { '24h': '24 h', '7d': '7 days', '30d': '30 days' } satisfies Record<
+    ranges: { '24h': '24 h', '7d': '7 days', '30d': '30 days', '1y': '1 year' } satisfies Record<
       ReadingRange,
       string
     >,
@@ -104,7 +104,7 @@ export const readingMessages = defineMessages({
       veryUnhealthy: 'มีผลต่อสุขภาพ',
     },
     range: 'ช่วงเวลา',
-    ranges: { '24h': '24 ชม.', '7d': '7 วัน', '30d': '30 วัน' },
+    ranges: { '24h': '24 ชม.', '7d': '7 วัน', '30d': '30 วัน', '1y': '1 ปี' },
     showChart: 'แสดงกราฟด้านล่าง',
     chartLabel: (name) => `กราฟ${name}`,
     chartHint: 'แตะกราฟเพื่อดูค่า',

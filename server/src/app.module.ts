@@ -9,6 +9,7 @@ import { HealthModule } from './health/health.module';
 import { JobsModule } from './jobs/jobs.module';
 import { MeasurementsModule } from './measurements/measurements.module';
 import { PlotsModule } from './plots/plots.module';
+import { PurchasesModule } from './purchases/purchases.module';
 import { RateLimitsModule } from './rate-limits/rate-limits.module';
 import { SatelliteModule } from './satellite/satellite.module';
 import { StationsModule } from './stations/stations.module';
@@ -27,6 +28,7 @@ import { StationsModule } from './stations/stations.module';
     CommunityModule,
     SatelliteModule,
     MeasurementsModule,
+    PurchasesModule,
   ],
 })
 export class AppModule {

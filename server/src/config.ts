@@ -33,6 +33,11 @@ const configSchema = z
     GIBS_URL: originSchema.default('https://gibs.earthdata.nasa.gov'),
     PUSH_GATEWAY_URL: originSchema.optional(),
     IOS_BUNDLE_ID: z.string().default('app.dinfa'),
+    ANDROID_PACKAGE_NAME: z.string().default('app.dinfa'),
+    APPLE_ROOT_CERTIFICATE_PATH: z.string().optional(),
+    GOOGLE_PLAY_PUBLIC_KEY: z.string().optional(),
+    GOOGLE_PLAY_SERVICE_ACCOUNT_PATH: z.string().optional(),
+    ALLOW_SANDBOX_PURCHASES: z.stringbool().default(false),
     FORECAST_GRID_DEG: z.coerce.number().min(0.001).max(1).default(DEFAULT_FORECAST_GRID_DEG),
     MEDIA_DIRECTORY: z.string().optional(),
     S3_ENDPOINT: originSchema.optional(),
@@ -51,6 +56,14 @@ const configSchema = z
   .refine((config) => !config.PUBLIC_URL.startsWith('https:') || config.TRUST_PROXY, {
     path: ['TRUST_PROXY'],
     message: "is required when PUBLIC_URL is https; set it to the reverse proxy's address",
+  })
+  .refine((config) => config.GOOGLE_PLAY_PUBLIC_KEY || !config.GOOGLE_PLAY_SERVICE_ACCOUNT_PATH, {
+    path: ['GOOGLE_PLAY_PUBLIC_KEY'],
+    message: 'is required when GOOGLE_PLAY_SERVICE_ACCOUNT_PATH is set',
+  })
+  .refine((config) => config.GOOGLE_PLAY_SERVICE_ACCOUNT_PATH || !config.GOOGLE_PLAY_PUBLIC_KEY, {
+    path: ['GOOGLE_PLAY_SERVICE_ACCOUNT_PATH'],
+    message: 'is required when GOOGLE_PLAY_PUBLIC_KEY is set',
   })
   .superRefine((config, context) => {
     const setVariable = S3_VARIABLES.find((name) => config[name]);

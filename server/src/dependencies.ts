@@ -6,6 +6,7 @@ import { Logger } from './common/logger';
 import { Settings } from './common/settings';
 import { WeatherSource } from './forecast/weather-source';
 import { MediaStorage } from './media/media-storage';
+import { Stores } from './purchases/stores';
 import { SatelliteSource } from './satellite/satellite-source';
 
 /** What an entry point passes to `createServer`. Each abstract class is also an injection token. */
@@ -18,6 +19,7 @@ export interface ServerDependencies {
   weatherSource: WeatherSource;
   mediaStorage: MediaStorage;
   satelliteSource: SatelliteSource;
+  stores: Stores;
 }
 
 export function createProviders(dependencies: ServerDependencies): ValueProvider[] {
@@ -30,5 +32,6 @@ export function createProviders(dependencies: ServerDependencies): ValueProvider
     { provide: WeatherSource, useValue: dependencies.weatherSource },
     { provide: MediaStorage, useValue: dependencies.mediaStorage },
     { provide: SatelliteSource, useValue: dependencies.satelliteSource },
+    { provide: Stores, useValue: dependencies.stores },
   ];
 }

@@ -7,6 +7,7 @@ import type { Config } from './config';
 import type { ServerDependencies } from './dependencies';
 import { OpenMeteoSource } from './forecast/open-meteo-source';
 import { createMediaStorage } from './media/create-media-storage';
+import { createStores } from './purchases/create-stores';
 import { GibsSource } from './satellite/gibs-source';
 
 function createPushSenderFactory({
@@ -36,6 +37,7 @@ export function createProductionDependencies(
     mailer: new SmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     satelliteSource: new GibsSource({ origin: config.GIBS_URL }),
     mediaStorage: createMediaStorage(config),
+    stores: createStores(config, systemClock),
     weatherSource: new OpenMeteoSource(
       {
         origin: config.OPEN_METEO_URL,

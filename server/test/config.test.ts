@@ -26,6 +26,7 @@ it.each([
   ['OPEN_METEO_URL', 'weather.example'],
   ['FORECAST_GRID_DEG', '0'],
   ['TRUST_PROXY', 'true'],
+  ['ALLOW_SANDBOX_PURCHASES', 'sometimes'],
 ])('names %s when it is "%s"', (name, value) => {
   expect(() => parseConfig({ ...ENVIRONMENT, [name]: value })).toThrow(name);
 });
@@ -34,6 +35,19 @@ it('requires TRUST_PROXY when PUBLIC_URL is https', () => {
   const environment = { ...ENVIRONMENT, PUBLIC_URL: 'https://api.dinfa.example' };
 
   expect(() => parseConfig(environment)).toThrow('TRUST_PROXY');
+});
+
+it('disallows sandbox purchases by default', () => {
+  expect(parseConfig(ENVIRONMENT).ALLOW_SANDBOX_PURCHASES).toBe(false);
+});
+
+it.each([
+  ['GOOGLE_PLAY_PUBLIC_KEY', 'GOOGLE_PLAY_SERVICE_ACCOUNT_PATH'],
+  ['GOOGLE_PLAY_SERVICE_ACCOUNT_PATH', 'GOOGLE_PLAY_PUBLIC_KEY'],
+])('requires %s with %s', (missingName, setName) => {
+  expect(() => parseConfig({ ...ENVIRONMENT, [setName]: 'value' })).toThrow(
+    `${missingName}: is required`,
+  );
 });
 
 const S3_ENVIRONMENT = {

@@ -15,6 +15,7 @@ export const authorSchema = z.object({
   id: idSchema,
   displayName: z.string(),
   avatarUrl: z.string().nullable(),
+  isSupporter: z.boolean(),
 });
 export type Author = z.infer<typeof authorSchema>;
 export const authorPageSchema = createPageSchema(authorSchema);

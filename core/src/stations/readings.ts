@@ -1,13 +1,23 @@
 import { z } from 'zod';
 import { DAY_MS, HOUR_MS, MINUTE_MS, timeSchema } from '../common';
+import type { ProductId } from '../purchases';
 import { mapStationVariables } from './variables';
 
-/** The ranges of charts and exports. A `bucketMs` over one hour is a whole number of hours. */
+interface RangeDefinition {
+  durationMs: number;
+  /** A value over one hour is a whole number of hours. */
+  bucketMs: number;
+  /** The product that unlocks the range, or null for a free range. */
+  productId: ProductId | null;
+}
+
+/** The ranges of charts and exports. */
 export const READING_RANGES = {
-  '24h': { durationMs: DAY_MS, bucketMs: 10 * MINUTE_MS },
-  '7d': { durationMs: 7 * DAY_MS, bucketMs: HOUR_MS },
-  '30d': { durationMs: 30 * DAY_MS, bucketMs: 6 * HOUR_MS },
-};
+  '24h': { durationMs: DAY_MS, bucketMs: 10 * MINUTE_MS, productId: null },
+  '7d': { durationMs: 7 * DAY_MS, bucketMs: HOUR_MS, productId: null },
+  '30d': { durationMs: 30 * DAY_MS, bucketMs: 6 * HOUR_MS, productId: null },
+  '1y': { durationMs: 365 * DAY_MS, bucketMs: DAY_MS, productId: 'station_year_history' },
+} satisfies Record<string, RangeDefinition>;
 export type ReadingRange = keyof typeof READING_RANGES;
 export const READING_RANGE_NAMES = Object.keys(READING_RANGES) as ReadingRange[];
 

@@ -11,6 +11,7 @@ import { useMessages } from '../../i18n/messages';
 import { useAlertSync } from '../../state/alerts/useAlertDelivery';
 import { usePlotForecastPrefetch } from '../../state/forecast/useForecast';
 import { usePreferences } from '../../state/preferences/usePreferences';
+import { usePurchaseSync } from '../../state/purchases/usePurchases';
 import { FloatingTabBar, TAB_BAR_CLEARANCE } from '../../ui/screen/FloatingTabBar';
 import { TabBarClearanceContext } from '../../ui/screen/Screen';
 
@@ -26,6 +27,7 @@ const TABS = [
 function BackgroundWork(): ReactNode {
   usePlotForecastPrefetch();
   useAlertSync();
+  usePurchaseSync();
   return null;
 }
 

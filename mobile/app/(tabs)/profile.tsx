@@ -10,6 +10,7 @@ import { SignInPrompt } from '../../ui/accounts/SignInPrompt';
 import { CommunityLinksCard } from '../../ui/community/CommunityLinksCard';
 import { Screen } from '../../ui/screen/Screen';
 import { ScreenHeader } from '../../ui/screen/ScreenHeader';
+import { StoreLinkCard } from '../../ui/store/StoreLinkCard';
 
 export default function ProfileScreen(): ReactNode {
   const { tabs } = useMessages(commonMessages);
@@ -25,6 +26,7 @@ export default function ProfileScreen(): ReactNode {
       )}
       {isSignedIn && <CommunityLinksCard userId={userId} />}
       <PreferencesCard />
+      <StoreLinkCard />
       {isSignedIn && <AccountActionsCard />}
     </Screen>
   );

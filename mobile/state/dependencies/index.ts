@@ -2,6 +2,7 @@ import type { Language } from '@dinfa/core';
 import type { ComponentType } from 'react';
 import type { Api } from '../../api/createApi';
 import type { Credentials } from '../../api/httpClient';
+import type { Billing } from './billing';
 import type { DocumentPicker } from './documentPicker';
 import type { Geolocation } from './geolocation';
 import type { MapProps } from './map';
@@ -34,6 +35,7 @@ export interface AppDependencies {
   documentPicker: DocumentPicker;
   photos: Photos;
   qrScanner: QrScanner;
+  billing: Billing;
   MapView: ComponentType<MapProps>;
   deviceLanguage: Language;
   playHapticTap: () => Promise<void>;

@@ -23,6 +23,9 @@ export const QUERY_STORAGE_BUDGETS = {
   stations: 100 * KILOBYTE,
   readings: 400 * KILOBYTE,
   cameraPermission: 0,
+  purchases: 10 * KILOBYTE,
+  purchaseSync: 0,
+  storeProducts: 0,
 };
 
 export type QueryName = keyof typeof QUERY_STORAGE_BUDGETS;

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { FakeBilling } from '../../../dev/fakes/FakeBilling';
 import { FakeDocumentPicker } from './FakeDocumentPicker';
 import { FakeGeolocation } from './FakeGeolocation';
 import { FakeMap } from './FakeMap';
@@ -22,6 +23,7 @@ export function createFakeDevice() {
     documentPicker: new FakeDocumentPicker(),
     photos: new FakePhotos(),
     qrScanner: new FakeQrScanner(),
+    billing: new FakeBilling(async () => 'active'),
     sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
     playHapticTap: jest.fn(async () => {}),
     setKeepAwake: jest.fn(async () => {}),

@@ -192,6 +192,8 @@ it('keeps the forecast and a queued write after 30-day readings and a restart', 
   fireEvent.press(screen.getAllByRole('radio', { name: '30 days' })[0]);
   await advanceTime();
   await restartApp(phone, '/');
+  await pressControl('Profile');
+  await advanceTime();
   await setOnline(phone, false);
   await act(async () => router.push('/edit-profile'));
   await typeText('Display name', 'Queued name');

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { accountMessages } from '../../i18n/accounts';
 import { useMessages } from '../../i18n/messages';
 import { useUser } from '../../state/accounts/useUser';
+import { useIsProductOwned } from '../../state/purchases/usePurchases';
 import { Card } from '../Card';
 import { AuthorSummary } from '../community/AuthorSummary';
 import { QueryFallback } from '../feedback/QueryStates';
@@ -14,12 +15,13 @@ import { PendingPill } from '../StatusPill';
 export function ProfileCard(): ReactNode {
   const messages = useMessages(accountMessages);
   const { user, isPending, query } = useUser();
+  const isSupporter = useIsProductOwned('supporter_badge');
   if (!user) return <QueryFallback query={query} skeletonHeights={[96]} />;
   return (
     <Card>
       <Row gap="md">
         <Column isFlexible>
-          <AuthorSummary author={user} caption={user.email} size="large" />
+          <AuthorSummary author={{ ...user, isSupporter }} caption={user.email} size="large" />
         </Column>
         <IconButton
           icon={PencilSimpleIcon}

@@ -1,9 +1,12 @@
 import type { Author } from '@dinfa/core';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { communityMessages } from '../../i18n/community';
 import { useMessages } from '../../i18n/messages';
+import { spacing } from '../../theme';
 import { Avatar } from '../accounts/Avatar';
 import { Column, Row } from '../Layout';
+import { SupporterBadge } from '../store/SupporterBadge';
 import { Text } from '../Text';
 
 interface Props {
@@ -20,9 +23,12 @@ export function AuthorSummary({ author, caption, size = 'small' }: Props): React
     <Row gap="md">
       <Avatar user={{ ...author, displayName }} size={size} />
       <Column isFlexible>
-        <Text variant={size === 'large' ? 'subtitle' : 'bodyStrong'} color="heading">
-          {displayName}
-        </Text>
+        <Row isWrapping style={styles.nameRow}>
+          <Text variant={size === 'large' ? 'subtitle' : 'bodyStrong'} color="heading">
+            {displayName}
+          </Text>
+          {author.isSupporter && <SupporterBadge />}
+        </Row>
         {caption !== undefined && (
           <Text variant="caption" color="secondary">
             {caption}
@@ -32,3 +38,5 @@ export function AuthorSummary({ author, caption, size = 'small' }: Props): React
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ nameRow: { columnGap: spacing.sm } });

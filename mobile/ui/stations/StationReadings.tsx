@@ -9,6 +9,7 @@ import {
 } from '@dinfa/core';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { useState, type ReactNode } from 'react';
+import { hasErrorCode } from '../../api/errors';
 import { DEVICE_TIME_ZONE } from '../../i18n/dates';
 import { useMessages } from '../../i18n/messages';
 import { readingMessages } from '../../i18n/readings';
@@ -57,7 +58,7 @@ export function StationReadings({ station, reading }: Props): ReactNode {
           icon={ExportIcon}
           label={messages.exportCsv}
           hint={messages.lastRange(messages.ranges[range])}
-          isDisabled={!query.data?.items.length}
+          isDisabled={!query.data?.items.length || hasErrorCode(query.error, 'purchase_required')}
           onPress={() => query.data && exportCsv.startAction(query.data)}
         />
       </Card>

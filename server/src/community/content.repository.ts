@@ -3,6 +3,7 @@ import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/accounts.tables';
 import type { Database, Transaction } from '../database/database';
 import { discardPostPhotos } from '../media/media.repository';
+import { matchProductOwner } from '../purchases/purchases.repository';
 import { blocks, comments, posts, reports, type ContentTable } from './community.tables';
 
 export const CONTENT_TABLES: Record<ReportTargetType, ContentTable> = {
@@ -15,6 +16,7 @@ export const authorColumns = {
   id: users.id,
   displayName: users.displayName,
   avatarUrl: users.avatarUrl,
+  isSupporter: matchProductOwner(users.id, 'supporter_badge'),
 };
 
 /** Matches published content, unless its author and the viewer have a block in either direction. */

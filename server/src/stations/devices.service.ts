@@ -3,6 +3,7 @@ import {
   addMilliseconds,
   MAX_DEVICE_COUNT,
   ON_COMMAND_LIFETIME_MS,
+  READING_RANGES,
   type DeviceCommand,
   type DeviceCommandInput,
   type DeviceInput,
@@ -14,6 +15,7 @@ import {
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock';
 import { ApiError, createNotFoundError } from '../http/api-error';
+import { PurchasesService } from '../purchases/purchases.service';
 import { CommandsRepository } from './commands.repository';
 import { DevicesRepository, type DeviceStateRow } from './devices.repository';
 import type { CommandRow, DeviceRow } from './devices.tables';
@@ -58,6 +60,7 @@ export class DevicesService {
   constructor(
     private readonly repository: DevicesRepository,
     private readonly commands: CommandsRepository,
+    private readonly purchases: PurchasesService,
     private readonly clock: Clock,
   ) {}
 
@@ -87,6 +90,8 @@ export class DevicesService {
     range: ReadingRange,
   ): Promise<ValueHistory> {
     const device = await this.getDeviceRow(ownerId, params);
+    const { productId } = READING_RANGES[range];
+    if (productId) await this.purchases.assertProductOwned(ownerId, productId);
     const window = createHistoryWindow(range, this.clock.getNow());
     return toHistory(window, await this.repository.listBuckets(device.id, window));
   }

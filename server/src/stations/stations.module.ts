@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { AccountsModule } from '../accounts/accounts.module';
+import { PurchasesModule } from '../purchases/purchases.module';
 import { CommandsRepository } from './commands.repository';
 import { DevicesController } from './devices.controller';
 import { DevicesRepository } from './devices.repository';
@@ -14,7 +15,7 @@ import { StationsRepository } from './stations.repository';
 import { StationsService } from './stations.service';
 
 @Module({
-  imports: [AccountsModule],
+  imports: [AccountsModule, PurchasesModule],
   controllers: [StationsController, DevicesController, IngestController],
   providers: [
     StationsService,

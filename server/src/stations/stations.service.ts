@@ -5,6 +5,7 @@ import {
   LINK_ACCOUNT_RATE_LIMIT,
   LINK_SERIAL_RATE_LIMIT,
   mapStationVariables,
+  READING_RANGES,
   type Page,
   type ReadingRange,
   type Station,
@@ -19,6 +20,7 @@ import { AccountsService } from '../accounts/accounts.service';
 import { Clock } from '../common/clock';
 import { ApiError, createNotFoundError } from '../http/api-error';
 import { createPage, type Cursor } from '../http/paging';
+import { PurchasesService } from '../purchases/purchases.service';
 import { RateLimitsService } from '../rate-limits/rate-limits.service';
 import { hashPairingCode } from './credentials';
 import { DevicesService } from './devices.service';
@@ -57,6 +59,7 @@ export class StationsService implements OnModuleInit {
     private readonly devices: DevicesService,
     private readonly accounts: AccountsService,
     private readonly rateLimits: RateLimitsService,
+    private readonly purchases: PurchasesService,
     private readonly clock: Clock,
   ) {}
 
@@ -86,6 +89,8 @@ export class StationsService implements OnModuleInit {
 
   async getHistory(ownerId: string, id: string, range: ReadingRange): Promise<StationHistory> {
     const row = await this.getStationRow(ownerId, id);
+    const { productId } = READING_RANGES[range];
+    if (productId) await this.purchases.assertProductOwned(ownerId, productId);
     const window = createHistoryWindow(range, this.clock.getNow());
     return toHistory(window, await this.readings.listBuckets(row, window));
   }

@@ -1,4 +1,5 @@
 import { DEFAULT_FORECAST_GRID_DEG } from '@dinfa/core';
+import { createFakeStores } from '../../../dev/server/fake-stores';
 import type { Clock } from '../../src/common/clock';
 import { createLogger } from '../../src/common/logger';
 import { FakeMailer } from './fake-mailer';
@@ -28,6 +29,7 @@ export function createFakeDependencies<TestClock extends Clock>(
     mailer: new FakeMailer(),
     satelliteSource: new FakeSatelliteSource(clock),
     mediaStorage: new FakeMediaStorage(),
+    stores: createFakeStores(),
     weatherSource: new FakeWeatherSource(clock),
   };
 }

@@ -1,5 +1,6 @@
 import { calculateSum, MINUTE_MS, READING_RANGE_NAMES, READING_RANGES } from '@dinfa/core';
 import { describe, expect } from 'vitest';
+import { buyProduct } from '../purchases/requests';
 import { it } from './fixtures';
 
 /** Sends each set of values in its own request, all within one 10-minute bucket. */
@@ -10,6 +11,10 @@ async function sendSeparately(station, valueSets: object[]) {
 }
 
 describe.for(READING_RANGE_NAMES)('%s buckets', (range) => {
+  it.beforeEach(async ({ station }) => {
+    await buyProduct(station.owner, 'station_year_history');
+  });
+
   it('sums rain', async ({ station }) => {
     await sendSeparately(station, [{}, { rainMm: 0.2 }, { rainMm: 1.4 }, {}]);
 
@@ -51,6 +56,30 @@ describe.for(READING_RANGE_NAMES)('%s buckets', (range) => {
     );
 
     expect(await station.getBuckets(range)).toMatchObject([{ rainMm: 1 }, { rainMm: 2 }]);
+  });
+});
+
+describe('the 1y range', () => {
+  const REFUSAL = { status: 403, body: { code: 'purchase_required' } };
+
+  it('is refused to the owner of another product', async ({ station }) => {
+    await buyProduct(station.owner, 'supporter_badge');
+
+    expect(await station.owner.get(`${station.path}/readings?range=1y`)).toMatchObject(REFUSAL);
+  });
+
+  it('is refused for a device without the purchase', async ({ station }) => {
+    const devicePath = await station.addDevice();
+
+    expect(await station.owner.get(`${devicePath}/readings?range=1y`)).toMatchObject(REFUSAL);
+  });
+
+  it('is refused after a refund', async ({ station }) => {
+    await buyProduct(station.owner, 'station_year_history');
+
+    await buyProduct(station.owner, 'station_year_history', { isRefunded: true });
+
+    expect(await station.owner.get(`${station.path}/readings?range=1y`)).toMatchObject(REFUSAL);
   });
 });
 

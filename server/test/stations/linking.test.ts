@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS, READING_RANGE_NAMES } from '@dinfa/core';
 import { describe, expect } from 'vitest';
+import { buyProduct } from '../purchases/requests';
 import { countStatuses, runConcurrently } from '../support/http-client';
 import { it } from './fixtures';
 import { linkStation, provisionStation } from './requests';
@@ -109,6 +110,7 @@ describe('change of owner', () => {
     async (range, { server, station }) => {
       await station.sendBatch(buildFirstOwnerBatch(station));
       const buyer = await transferStation(server, station);
+      await buyProduct(buyer, 'station_year_history');
       server.clock.advanceTime(5 * MINUTE_MS);
 
       await station.sendReadings(

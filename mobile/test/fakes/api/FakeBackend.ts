@@ -8,6 +8,7 @@ import { FakeCommunity } from './FakeCommunity';
 import { FakeForecast } from './FakeForecast';
 import { FakeMeasurements } from './FakeMeasurements';
 import { FakePlots } from './FakePlots';
+import { FakePurchases } from './FakePurchases';
 import { FakeSatellite } from './FakeSatellite';
 import { FakeStations } from './FakeStations';
 
@@ -23,7 +24,8 @@ export class FakeBackend {
   readonly alerts = new FakeAlerts();
   readonly forecast = new FakeForecast();
   readonly plots = new FakePlots();
-  readonly stations = new FakeStations();
+  readonly purchases = new FakePurchases();
+  readonly stations = new FakeStations(this.purchases);
   readonly community = new FakeCommunity(this.accounts);
   readonly satellite = new FakeSatellite();
   readonly measurements = new FakeMeasurements();
@@ -46,6 +48,7 @@ export class FakeBackend {
       plots: this.plots.createApi(userId),
       stations: this.stations.createApi(userId),
       community: this.community.createApi(userId),
+      purchases: this.purchases.createApi(userId),
       satellite: this.satellite.createApi(),
       measurements: this.measurements.createApi(userId),
     };

@@ -11,6 +11,7 @@ import {
 import { FULL_READING_VALUES } from '../../../../core/test/stations/builders';
 import { ApiError } from '../../../api/errors';
 import type { StationsApi } from '../../../api/stations';
+import type { FakePurchases } from './FakePurchases';
 
 function createHistory<Bucket extends { time: string }>(buckets: Bucket[], range: ReadingRange) {
   const from = new Date(Date.now() - READING_RANGES[range].durationMs).toISOString();
@@ -21,6 +22,8 @@ export class FakeStations {
   readonly rows = new Map<string, StationDetail>();
   buckets: ReadingBucket[] = [];
   deviceBuckets: ValueBucket[] = [];
+
+  constructor(private readonly purchases: FakePurchases) {}
 
   addStation(ownerId: string, overrides: Partial<StationDetail> = {}) {
     const time = new Date().toISOString();
@@ -66,7 +69,13 @@ export class FakeStations {
     return {
       listStations: async () => [...this.rows.values()].filter((row) => row.ownerId === userId),
       getStation: async (id) => this.getStation(id),
-      getStationHistory: async (_, range) => createHistory(this.buckets, range),
+      getStationHistory: async (_, range) => {
+        const { productId } = READING_RANGES[range];
+        if (productId && !this.purchases.isProductOwned(userId, productId)) {
+          throw new ApiError(403, 'purchase_required', `${productId} is required`);
+        }
+        return createHistory(this.buckets, range);
+      },
       linkStation: async ({ serial, name }) => this.addStation(userId, { serial, name }),
       updateStation: async (id, update) => Object.assign(this.getStation(id), update),
       unlinkStation: async (id) => void this.rows.delete(id),

@@ -8,6 +8,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { ChartLineIcon } from 'phosphor-react-native/src/icons/ChartLine';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { hasErrorCode } from '../../../api/errors';
 import { commonMessages } from '../../../i18n/common';
 import { useMessages } from '../../../i18n/messages';
 import { readingMessages } from '../../../i18n/readings';
@@ -18,6 +19,7 @@ import { CacheNotice } from '../../feedback/QueryStates';
 import { useDescribeError } from '../../feedback/useDescribeError';
 import { Column } from '../../Layout';
 import { SegmentedControl } from '../../SegmentedControl';
+import { YearRangeOffer } from '../../store/YearRangeOffer';
 import { Text } from '../../Text';
 import type { QuantityStyle } from '../quantityStyles';
 import { READING_CHART_HEIGHT } from './chartLayout';
@@ -42,6 +44,7 @@ function ChartFallback({ query }: Pick<Props, 'query'>): ReactNode {
   const common = useMessages(commonMessages);
   const messages = useMessages(readingMessages);
   const describeError = useDescribeError();
+  if (hasErrorCode(query.error, 'purchase_required')) return <YearRangeOffer />;
   if (query.isPending) return <ActivityIndicator aria-label={common.loading} color={colors.link} />;
   return (
     <>
@@ -56,11 +59,13 @@ function ChartFallback({ query }: Pick<Props, 'query'>): ReactNode {
 export function HistoryCard({ quantity, history, query, range, onRangeChange }: Props): ReactNode {
   const messages = useMessages(readingMessages);
   const options = READING_RANGE_NAMES.map((value) => ({ value, label: messages.ranges[value] }));
+  // After a refund the cache can still hold the range.
+  const isLocked = hasErrorCode(query.error, 'purchase_required');
   return (
     <Card>
       <CardHeader icon={ChartLineIcon} title={quantity.name} />
       <Column justify="center" style={styles.chartArea}>
-        {history && history.items.length > 0 ? (
+        {!isLocked && history && history.items.length > 0 ? (
           <ReadingChart
             key={`${quantity.name}/${range}`}
             history={history}
@@ -77,7 +82,7 @@ export function HistoryCard({ quantity, history, query, range, onRangeChange }: 
         value={range}
         onChange={onRangeChange}
       />
-      {query.isRefetchError && <CacheNotice query={query} />}
+      {!isLocked && query.isRefetchError && <CacheNotice query={query} />}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { calculateSum, findMaximum, findMinimum, type ValueBucket } from '@dinfa/core';
+import { calculateSum, DAY_MS, findMaximum, findMinimum, type ValueBucket } from '@dinfa/core';
 import { useDateFormatter } from '../../../i18n/dates';
 import { useMessages } from '../../../i18n/messages';
 import { formatNumber } from '../../../i18n/numbers';
@@ -17,7 +17,7 @@ export function useChartReadout(
   selectedBucket: ValueBucket | undefined,
 ): ChartReadout {
   const messages = useMessages(readingMessages);
-  const { formatDay, formatTime } = useDateFormatter();
+  const { formatDate, formatDay, formatTime } = useDateFormatter();
   const describeDirection = useDescribeDirection();
   const { chartKind, unit, decimalCount } = quantity;
   const formatDigits = (value: number | null): string => formatNumber(value, decimalCount);
@@ -43,8 +43,9 @@ export function useChartReadout(
     return { headline: describePeriod(history.items), caption: messages.chartHint };
   const { time } = selectedBucket;
   const endTime = new Date(Date.parse(time) + bucketMs);
-  return {
-    headline: describeBucket(selectedBucket),
-    caption: `${formatDay(time)} ${formatTime(time)}–${formatTime(endTime)}`,
-  };
+  const caption =
+    bucketMs < DAY_MS
+      ? `${formatDay(time)} ${formatTime(time)}–${formatTime(endTime)}`
+      : `${formatDate(time)} ${formatTime(time)} – ${formatDate(endTime)} ${formatTime(endTime)}`;
+  return { headline: describeBucket(selectedBucket), caption };
 }
