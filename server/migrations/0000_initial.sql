@@ -194,6 +194,22 @@ CREATE TABLE "plots" (
 	"deleted_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "purchases" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"product_id" text NOT NULL,
+	"transaction_key" text,
+	"attempt_state" text,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "purchases_paid_or_attempt" CHECK (num_nonnulls("purchases"."transaction_key", "purchases"."attempt_state") = 1)
+);
+--> statement-breakpoint
+CREATE TABLE "store_transactions" (
+	"key" text PRIMARY KEY NOT NULL,
+	"is_refunded" boolean NOT NULL,
+	"changed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limit_counters" (
 	"key" text PRIMARY KEY NOT NULL,
 	"count" integer NOT NULL,
@@ -373,6 +389,8 @@ ALTER TABLE "measurements" ADD CONSTRAINT "measurements_owner_id_accounts_user_i
 ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_accounts_user_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."accounts"("user_id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plots" ADD CONSTRAINT "plots_owner_id_accounts_user_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_accounts_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."accounts"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_transaction_key_store_transactions_key_fk" FOREIGN KEY ("transaction_key") REFERENCES "public"."store_transactions"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_commands" ADD CONSTRAINT "device_commands_device_id_external_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."external_devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_readings" ADD CONSTRAINT "device_readings_device_id_external_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."external_devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "external_devices" ADD CONSTRAINT "external_devices_station_id_stations_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."stations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -405,4 +423,6 @@ CREATE INDEX "media_uploader_id_index" ON "media" USING btree ("uploader_id");--
 CREATE INDEX "media_post_id_index" ON "media" USING btree ("post_id");--> statement-breakpoint
 CREATE INDEX "media_state_created_at_index" ON "media" USING btree ("state","created_at") WHERE state in ('uploaded', 'discarded');--> statement-breakpoint
 CREATE INDEX "plots_owner_id_created_at_id_index" ON "plots" USING btree ("owner_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "purchases_paid_unique" ON "purchases" USING btree ("user_id","transaction_key");--> statement-breakpoint
+CREATE UNIQUE INDEX "purchases_attempt_unique" ON "purchases" USING btree ("user_id","product_id") WHERE "purchases"."transaction_key" is null;--> statement-breakpoint
 CREATE INDEX "stations_owner_id_created_at_id_index" ON "stations" USING btree ("owner_id","created_at","id");
