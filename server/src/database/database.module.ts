@@ -1,9 +1,8 @@
 import { Global, Module, type OnApplicationShutdown } from '@nestjs/common';
-import { drizzle } from 'drizzle-orm/node-postgres';
 import { Pool } from 'pg';
 import { Logger } from '../common/logger';
 import { Settings } from '../common/settings';
-import { createPool, Database } from './database';
+import { createDatabase, createPool, Database, QUERY_TIMEOUTS } from './database';
 
 @Global()
 @Module({
@@ -12,13 +11,9 @@ import { createPool, Database } from './database';
       provide: Pool,
       inject: [Settings, Logger],
       useFactory: (settings: Settings, logger: Logger): Pool =>
-        createPool(settings.databaseUrl, logger),
+        createPool(settings.databaseUrl, logger, QUERY_TIMEOUTS),
     },
-    {
-      provide: Database,
-      inject: [Pool],
-      useFactory: (pool: Pool): Database => drizzle(pool, { casing: 'snake_case' }),
-    },
+    { provide: Database, inject: [Pool], useFactory: createDatabase },
   ],
   exports: [Pool, Database],
 })

@@ -1,19 +1,39 @@
 import { DrizzleQueryError } from 'drizzle-orm';
+import { DatabaseError } from 'pg';
 
-/** Socket errors, and the SQLSTATE values for connection failure, overload and shutdown. */
-const CONNECTION_ERROR_CODE = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08...|53300|57P0.)$/;
+const SOCKET_ERROR_CODE = /^E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NOTFOUND|AI_AGAIN)$/;
+/** Connection failure, idle timeout, deadlock, lack of resources, statement timeout and shutdown. */
+const TRANSIENT_SQLSTATE = /^(08...|25P03|40P01|53...|57...)$/;
 /** `pg` raises these without a code. */
-const CONNECTION_ERROR_MESSAGE = /^Connection terminated|when trying to connect|is not queryable/;
+const CONNECTION_ERROR_MESSAGE =
+  /^Connection terminated|^Query read timeout|when trying to connect|is not queryable/;
+/** The foreign keys of the columns that hold the caller's user id. */
+const CALLER_FOREIGN_KEY = /_(owner|user|author|uploader|reporter)_id_accounts_user_id_fk$/;
 
 function getErrorCode(error: unknown): string {
   return error instanceof Error && 'code' in error ? String(error.code) : '';
 }
 
-export function isConnectionError(error: Error): boolean {
-  const driverError = error instanceof DrizzleQueryError ? error.cause : error;
+function getDriverError(error: unknown): unknown {
+  return error instanceof DrizzleQueryError ? error.cause : error;
+}
+
+/** Returns whether the same statement can succeed later. */
+export function isTransientDatabaseError(error: unknown): boolean {
+  const driverError = getDriverError(error);
+  const code = getErrorCode(driverError);
   return (
-    CONNECTION_ERROR_CODE.test(getErrorCode(driverError)) ||
-    CONNECTION_ERROR_MESSAGE.test(driverError?.message ?? '')
+    SOCKET_ERROR_CODE.test(code) ||
+    TRANSIENT_SQLSTATE.test(code) ||
+    (driverError instanceof Error && CONNECTION_ERROR_MESSAGE.test(driverError.message))
+  );
+}
+
+/** Returns whether a write failed because the caller's account was deleted during the request. */
+export function isDeletedAccountError(error: unknown): boolean {
+  const driverError = getDriverError(error);
+  return (
+    driverError instanceof DatabaseError && CALLER_FOREIGN_KEY.test(driverError.constraint ?? '')
   );
 }
 

@@ -2,7 +2,7 @@ import { ERROR_STATUSES, MAX_JSON_BODY_BYTES, MEGABYTE, type ErrorBody } from '@
 import { Catch, HttpException, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 import type { Logger } from '../common/logger';
-import { isConnectionError } from '../database/errors';
+import { isDeletedAccountError, isTransientDatabaseError } from '../database/errors';
 import { ApiError } from './api-error';
 
 /** Returns the status that Nest or Fastify attached to `error`. */
@@ -20,8 +20,9 @@ function toApiError(error: Error): ApiError {
     return new ApiError('payload_too_large', `The request body must be at most ${limitMb} MB`);
   }
   if (status < 500) return new ApiError('invalid_input', error.message);
-  if (isConnectionError(error)) {
-    return new ApiError('service_unavailable', 'The database is unreachable');
+  if (isDeletedAccountError(error)) return new ApiError('unauthorized', 'The account was deleted');
+  if (isTransientDatabaseError(error)) {
+    return new ApiError('service_unavailable', 'The database is unavailable');
   }
   return new ApiError('internal_error', 'Internal server error');
 }

@@ -1,6 +1,7 @@
 import { Global, Module } from '@nestjs/common';
+import { JobsRepository } from './jobs.repository';
 import { JobsService } from './jobs.service';
 
 @Global()
-@Module({ providers: [JobsService], exports: [JobsService] })
+@Module({ providers: [JobsService, JobsRepository], exports: [JobsService] })
 export class JobsModule {}

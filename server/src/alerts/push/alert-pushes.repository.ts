@@ -61,6 +61,11 @@ export class AlertPushesRepository {
       .orderBy(plots.name);
   }
 
+  async hasLeasedPushes(userId: string, now: Date): Promise<boolean> {
+    const isLeased = and(eq(alertPushes.ownerId, userId), gt(alertPushes.dueAt, now));
+    return (await this.database.$count(alertPushes, isLeased)) > 0;
+  }
+
   /** Ends a lease. `dueAt` is null for sent pushes. */
   async releasePushes(userId: string, leaseEnd: Date, dueAt: Date | null): Promise<void> {
     await this.database

@@ -1,5 +1,6 @@
 import { addMilliseconds, idSchema, MINUTE_MS } from '@dinfa/core';
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
+import pRetry from 'p-retry';
 import { z } from 'zod';
 import { Clock } from '../../common/clock';
 import { JobsService } from '../../jobs/jobs.service';
@@ -13,6 +14,8 @@ const MAX_ATTEMPT_COUNT = 8;
 const JOBS_PER_BATCH = 5000;
 /** Longer than the gateway's timeout. */
 const LEASE_MS = MINUTE_MS;
+/** With the default backoff these span 31 s, within the lease. */
+const RELEASE_RETRY_COUNT = 5;
 
 @Injectable()
 export class AlertPushesService implements OnModuleInit {
@@ -51,6 +54,10 @@ export class AlertPushesService implements OnModuleInit {
 
   private async sendDuePushes(userId: string): Promise<void> {
     const now = this.clock.getNow();
+    // The lease may belong to a crashed attempt, so the job must be retried until it has ended.
+    if (await this.repository.hasLeasedPushes(userId, now)) {
+      throw new Error('The pushes of userId are leased by another attempt');
+    }
     const leaseEnd = addMilliseconds(now, LEASE_MS);
     const alerts = await this.repository.leasePushes(userId, now, leaseEnd);
     try {
@@ -60,6 +67,9 @@ export class AlertPushesService implements OnModuleInit {
       await this.repository.releasePushes(userId, leaseEnd, now);
       throw error;
     }
-    await this.repository.releasePushes(userId, leaseEnd, null);
+    // If this failed, the next attempt would send the pushes again.
+    await pRetry(() => this.repository.releasePushes(userId, leaseEnd, null), {
+      retries: RELEASE_RETRY_COUNT,
+    });
   }
 }
