@@ -1,5 +1,5 @@
 import type { AlertType } from '@dinfa/core';
-import { isNull, sql } from 'drizzle-orm';
+import { isNotNull, isNull, sql } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -35,6 +35,7 @@ export const alertRules = pgTable(
   (table) => [
     index().on(table.ownerId, table.createdAt, table.id),
     index().on(table.plotId),
+    index().on(table.deletedAt).where(isNotNull(table.deletedAt)),
     uniqueIndex('alert_rules_location_type_index')
       .on(sql`coalesce(${table.plotId}, ${table.ownerId})`, table.ownerId, table.type)
       .where(isNull(table.deletedAt)),
@@ -56,7 +57,11 @@ export const alertEvents = pgTable(
     value: doublePrecision().notNull(),
     read: boolean().notNull().default(false),
   },
-  (table) => [index().on(table.ownerId, table.createdAt, table.id), index().on(table.ruleId)],
+  (table) => [
+    index().on(table.ownerId, table.createdAt, table.id),
+    index().on(table.ruleId),
+    index().on(table.createdAt),
+  ],
 );
 
 /** What has been, or is to be, pushed for each rule and local forecast day. */

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, gte, isNotNull, lt } from 'drizzle-orm';
 import { Database } from '../database/database';
+import { deleteInBatches } from '../database/retention';
 import { stationReadings } from '../stations/readings.tables';
 import { stations, type StationRow } from '../stations/stations.tables';
 import {
@@ -96,7 +97,11 @@ export class CorrectionRepository {
 
   /** Also deletes the corrections of stations that have been silent or unlinked since `cutoff`. */
   async deleteDataBefore(cutoff: Date): Promise<void> {
-    await this.database.delete(stationCorrections).where(lt(stationCorrections.lastHourAt, cutoff));
-    await this.database.delete(stationForecasts).where(lt(stationForecasts.startTime, cutoff));
+    await deleteInBatches(
+      this.database,
+      stationCorrections,
+      lt(stationCorrections.lastHourAt, cutoff),
+    );
+    await deleteInBatches(this.database, stationForecasts, lt(stationForecasts.startTime, cutoff));
   }
 }

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { inArray, lt } from 'drizzle-orm';
 import { Database } from '../database/database';
+import { deleteInBatches } from '../database/retention';
 import { forecasts, type ForecastRow } from './forecast.tables';
 
 @Injectable()
@@ -19,6 +20,6 @@ export class ForecastRepository {
   }
 
   async deleteForecastsBefore(cutoff: Date): Promise<void> {
-    await this.database.delete(forecasts).where(lt(forecasts.fetchedAt, cutoff));
+    await deleteInBatches(this.database, forecasts, lt(forecasts.fetchedAt, cutoff));
   }
 }

@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, lt, type SQL } from 'drizzle-orm';
 import { Database } from '../database/database';
 import { filterByCursor, sortNewestFirst } from '../database/keyset';
+import { deleteInBatches } from '../database/retention';
 import type { Cursor } from '../http/paging';
 import { measurements, type MeasurementRow, type NewMeasurementRow } from './measurements.tables';
 
@@ -44,5 +45,9 @@ export class MeasurementsRepository {
       .set({ deletedAt })
       .where(matchMeasurement(ownerId, id));
     return result.rowCount === 1;
+  }
+
+  deleteTombstonesBefore(cutoff: Date): Promise<void> {
+    return deleteInBatches(this.database, measurements, lt(measurements.deletedAt, cutoff));
   }
 }

@@ -1,4 +1,5 @@
 import {
+  addMilliseconds,
   calculateFillVolume,
   calculateMeasurement,
   calculatePond,
@@ -8,10 +9,12 @@ import {
   type NewMeasurement,
   type Page,
 } from '@dinfa/core';
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock } from '../common/clock';
+import { TOMBSTONE_RETENTION_MS } from '../database/retention';
 import { ApiError, createNotFoundError } from '../http/api-error';
 import { createPage, type Cursor } from '../http/paging';
+import { JobsService } from '../jobs/jobs.service';
 import { assertValidPolygon } from '../plots/polygon-check';
 import { MeasurementsRepository } from './measurements.repository';
 import type { MeasurementRow } from './measurements.tables';
@@ -37,11 +40,18 @@ function assertMeasurable({ tool, inputs, points }: MeasurementInput): void {
 }
 
 @Injectable()
-export class MeasurementsService {
+export class MeasurementsService implements OnModuleInit {
   constructor(
     private readonly repository: MeasurementsRepository,
     private readonly clock: Clock,
+    private readonly jobs: JobsService,
   ) {}
+
+  onModuleInit(): void {
+    this.jobs.scheduleJob('delete_measurement_tombstones', '20 20 * * *', (scheduledAt) =>
+      this.repository.deleteTombstonesBefore(addMilliseconds(scheduledAt, -TOMBSTONE_RETENTION_MS)),
+    );
+  }
 
   async listMeasurements(ownerId: string, cursor: Cursor | undefined): Promise<Page<Measurement>> {
     const rows = await this.repository.listMeasurements(ownerId, cursor, PAGE_SIZE + 1);

@@ -1,4 +1,5 @@
 import type { MeasurementInput, MeasurementTool, SurveyPoint } from '@dinfa/core';
+import { isNotNull } from 'drizzle-orm';
 import { doublePrecision, index, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { defineOwnerColumn } from '../accounts/accounts.tables';
 import { defineTimeColumn } from '../database/columns';
@@ -19,7 +20,10 @@ export const measurements = pgTable(
     /** A deleted row stays, so that a replayed create cannot restore the measurement. */
     deletedAt: defineTimeColumn(),
   },
-  (table) => [index().on(table.ownerId, table.createdAt, table.id)],
+  (table) => [
+    index().on(table.ownerId, table.createdAt, table.id),
+    index().on(table.deletedAt).where(isNotNull(table.deletedAt)),
+  ],
 );
 
 export type MeasurementRow = typeof measurements.$inferSelect;

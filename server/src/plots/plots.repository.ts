@@ -1,9 +1,10 @@
 import { MAX_PLOT_COUNT } from '@dinfa/core';
 import { Injectable } from '@nestjs/common';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, lt, type SQL } from 'drizzle-orm';
 import { lockAccount } from '../accounts/accounts.repository';
 import { Database } from '../database/database';
 import { filterByCursor, sortNewestFirst } from '../database/keyset';
+import { deleteInBatches } from '../database/retention';
 import type { Cursor } from '../http/paging';
 import { isActivePlot, plots, type NewPlotRow, type PlotRow } from './plots.tables';
 
@@ -71,5 +72,9 @@ export class PlotsRepository {
       .set({ deletedAt })
       .where(matchPlot(ownerId, id));
     return result.rowCount === 1;
+  }
+
+  deleteTombstonesBefore(cutoff: Date): Promise<void> {
+    return deleteInBatches(this.database, plots, lt(plots.deletedAt, cutoff));
   }
 }

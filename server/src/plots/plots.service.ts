@@ -1,4 +1,5 @@
 import {
+  addMilliseconds,
   derivePlotFields,
   getPlotCenter,
   MAX_PLOT_COUNT,
@@ -8,12 +9,14 @@ import {
   type Plot,
   type PlotInput,
 } from '@dinfa/core';
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock } from '../common/clock';
 import { CorrectionService } from '../correction/correction.service';
+import { TOMBSTONE_RETENTION_MS } from '../database/retention';
 import { ForecastService } from '../forecast/forecast.service';
 import { ApiError, createNotFoundError } from '../http/api-error';
 import { createPage, type Cursor } from '../http/paging';
+import { JobsService } from '../jobs/jobs.service';
 import { PlotsRepository } from './plots.repository';
 import type { PlotRow } from './plots.tables';
 import { assertValidPolygon } from './polygon-check';
@@ -38,13 +41,20 @@ function toPlot(row: PlotRow): Plot {
 }
 
 @Injectable()
-export class PlotsService {
+export class PlotsService implements OnModuleInit {
   constructor(
     private readonly repository: PlotsRepository,
     private readonly forecasts: ForecastService,
     private readonly corrections: CorrectionService,
     private readonly clock: Clock,
+    private readonly jobs: JobsService,
   ) {}
+
+  onModuleInit(): void {
+    this.jobs.scheduleJob('delete_plot_tombstones', '10 20 * * *', (scheduledAt) =>
+      this.repository.deleteTombstonesBefore(addMilliseconds(scheduledAt, -TOMBSTONE_RETENTION_MS)),
+    );
+  }
 
   async listPlots(ownerId: string, cursor: Cursor | undefined): Promise<Page<Plot>> {
     const rows = await this.repository.listPlots(ownerId, cursor, PAGE_SIZE + 1);

@@ -1,5 +1,5 @@
 import type { LatLon, PlotKind } from '@dinfa/core';
-import { isNull } from 'drizzle-orm';
+import { isNotNull, isNull } from 'drizzle-orm';
 import { doublePrecision, index, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { defineOwnerColumn } from '../accounts/accounts.tables';
 import { defineTimeColumn } from '../database/columns';
@@ -22,7 +22,10 @@ export const plots = pgTable(
     /** A deleted row stays, so that a replayed create cannot restore the plot. */
     deletedAt: defineTimeColumn(),
   },
-  (table) => [index().on(table.ownerId, table.createdAt, table.id)],
+  (table) => [
+    index().on(table.ownerId, table.createdAt, table.id),
+    index().on(table.deletedAt).where(isNotNull(table.deletedAt)),
+  ],
 );
 
 export const isActivePlot = isNull(plots.deletedAt);

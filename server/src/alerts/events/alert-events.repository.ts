@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { and, eq, getTableColumns, lt, type SQL } from 'drizzle-orm';
 import { Database } from '../../database/database';
 import { filterByCursor, sortNewestFirst } from '../../database/keyset';
+import { deleteInBatches } from '../../database/retention';
 import type { Cursor } from '../../http/paging';
 import { plots } from '../../plots/plots.tables';
 import { alertEvents, alertPushes, alertRules } from '../alerts.tables';
@@ -35,11 +36,14 @@ export class AlertEventsRepository {
     return row;
   }
 
-  /** Deletes the events, push records and deleted rules from before `cutoff`. */
+  /** Deletes the events and deleted rules from before `cutoff`. */
   async deleteHistoryBefore(cutoff: Date): Promise<void> {
-    await this.database.delete(alertEvents).where(lt(alertEvents.createdAt, cutoff));
-    await this.database.delete(alertPushes).where(lt(alertPushes.forecastTime, cutoff));
-    await this.database.delete(alertRules).where(lt(alertRules.deletedAt, cutoff));
+    await deleteInBatches(this.database, alertEvents, lt(alertEvents.createdAt, cutoff));
+    await deleteInBatches(this.database, alertRules, lt(alertRules.deletedAt, cutoff));
+  }
+
+  deletePushesBefore(cutoff: Date): Promise<void> {
+    return deleteInBatches(this.database, alertPushes, lt(alertPushes.forecastTime, cutoff));
   }
 
   private selectEvents(filter: SQL | undefined, limit: number): Promise<AlertEventRow[]> {

@@ -13,6 +13,8 @@ import { AlertEventsRepository, type AlertEventRow } from './alert-events.reposi
 
 const PAGE_SIZE = 100;
 const RETENTION_MS = 90 * DAY_MS;
+/** A push record prevents repeats only until its forecast day has ended. */
+const PUSH_RETENTION_MS = 2 * DAY_MS;
 
 function toAlertEvent(row: AlertEventRow): AlertEvent {
   return {
@@ -38,9 +40,10 @@ export class AlertEventsService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.jobs.scheduleJob('delete_old_alert_history', '40 19 * * *', (scheduledAt) =>
-      this.repository.deleteHistoryBefore(addMilliseconds(scheduledAt, -RETENTION_MS)),
-    );
+    this.jobs.scheduleJob('delete_old_alert_history', '40 19 * * *', async (scheduledAt) => {
+      await this.repository.deleteHistoryBefore(addMilliseconds(scheduledAt, -RETENTION_MS));
+      await this.repository.deletePushesBefore(addMilliseconds(scheduledAt, -PUSH_RETENTION_MS));
+    });
   }
 
   async listEvents(ownerId: string, cursor: Cursor | undefined): Promise<Page<AlertEvent>> {
