@@ -4,18 +4,17 @@ import {
   FORECAST_MAX_AGE_MS,
   getItem,
   HOUR_MS,
-  MEGABYTE,
   MINUTE_MS,
   type Forecast,
   type LatLon,
 } from '@dinfa/core';
 import { Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
+import { CACHE_BYTES, CACHE_ENTRY_OVERHEAD_BYTES } from '../common/cache-sizes';
 import { Clock } from '../common/clock';
 import type { EncodedJson } from '../http/encoded-json';
 import { ForecastService } from './forecast.service';
 
-const MAX_CACHE_BYTES = 64 * MEGABYTE;
 const FAILED_SOURCE_RETRY_DELAY_MS = MINUTE_MS;
 
 interface CachedResponse extends EncodedJson {
@@ -33,9 +32,8 @@ function getExpiryMs(forecast: Forecast, nowMs: number): number {
 @Injectable()
 export class ForecastResponsesService {
   private readonly responses = new LRUCache<string, CachedResponse>({
-    maxSize: MAX_CACHE_BYTES,
-    // zlib returns a view of a larger allocation, all of which stays in memory.
-    sizeCalculation: (response): number => response.gzipBody.buffer.byteLength,
+    maxSize: CACHE_BYTES.forecastResponses,
+    sizeCalculation: (response): number => response.gzipBody.length + CACHE_ENTRY_OVERHEAD_BYTES,
   });
 
   constructor(
@@ -51,7 +49,8 @@ export class ForecastResponsesService {
     if (cachedResponse && cachedResponse.expiresAtMs > nowMs) return cachedResponse;
 
     const forecast = await this.forecasts.getForecast(point, getClientIp());
-    const gzipBody = gzipSync(JSON.stringify(forecast));
+    // Copied, because zlib returns a view that keeps a 16 KB allocation in memory.
+    const gzipBody = Buffer.from(new Uint8Array(gzipSync(JSON.stringify(forecast))).buffer);
     const etag = `W/"${hash('sha1', gzipBody, 'base64url')}"`;
     const response = { gzipBody, etag, expiresAtMs: getExpiryMs(forecast, nowMs) };
     this.responses.set(placeKey, response);

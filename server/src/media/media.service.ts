@@ -17,6 +17,7 @@ import { RateLimitsService } from '../rate-limits/rate-limits.service';
 import { encodePhoto } from './encode-photo';
 import { MediaStorage } from './media-storage';
 import { DELETE_DISCARDED_MEDIA_JOB, discardUserMedia, MediaRepository } from './media.repository';
+import { UploadSpool, type UploadBytes } from './upload-spool';
 
 const UPLOAD_LIFETIME_MS = DAY_MS;
 const DELETION_BATCH_SIZE = 20;
@@ -33,6 +34,8 @@ function rejectStorageFailure(cause: unknown): never {
 
 @Injectable()
 export class MediaService implements OnModuleInit {
+  private readonly spool = new UploadSpool();
+
   constructor(
     private readonly repository: MediaRepository,
     private readonly storage: MediaStorage,
@@ -53,10 +56,13 @@ export class MediaService implements OnModuleInit {
     });
   }
 
-  /** `readBytes` is called after the rate limit check, so a refused body is never buffered. */
-  async uploadPhoto(userId: string, readBytes: () => Promise<Buffer>): Promise<MediaUpload> {
+  /** `readBytes` is called after the rate limit check, so a refused body is never stored. */
+  async uploadPhoto(
+    userId: string,
+    readBytes: () => UploadBytes | Promise<UploadBytes>,
+  ): Promise<MediaUpload> {
     await this.rateLimits.consumeQuota(UPLOAD_RATE_LIMIT, userId);
-    const { photo, thumbnail } = await encodePhoto(await readBytes());
+    const { photo, thumbnail } = await this.spool.runWithFile(await readBytes(), encodePhoto);
     const path = createMediaPath(randomBytes(KEY_BYTE_COUNT).toString('hex'));
     // The row comes first, so the retention job also finds the files of a failed upload.
     await this.repository.insertUpload(path, userId, this.clock.getNow());

@@ -12,16 +12,20 @@ function rejectInvalidForm(cause?: unknown): never {
   );
 }
 
-/** Returns the bytes of the multipart field `file`. */
-export async function readUpload(request: FastifyRequest): Promise<Buffer> {
+/** Yields the bytes of the multipart field `file` as they arrive. */
+export async function* readUpload(request: FastifyRequest): AsyncGenerator<Buffer> {
   // The plugin's own size error is lost for some chunk boundaries, so `truncated` is checked.
   const part = await request
     .file({ limits: FORM_LIMITS, throwFileSizeLimit: false })
     .catch(rejectInvalidForm);
-  const bytes = await part?.toBuffer().catch(rejectInvalidForm);
-  if (!bytes || part?.fieldname !== 'file') rejectInvalidForm();
+  if (!part) rejectInvalidForm();
+  try {
+    yield* part.file;
+  } catch (error) {
+    rejectInvalidForm(error);
+  }
+  if (part.fieldname !== 'file') rejectInvalidForm();
   if (part.file.truncated) {
     throw new ApiError('image_too_large', `file must be at most ${MAX_PHOTO_BYTES / MEGABYTE} MB`);
   }
-  return bytes;
 }
