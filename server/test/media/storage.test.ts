@@ -1,5 +1,7 @@
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 import { describe, expect, it } from 'vitest';
 import { DirectoryMediaStorage } from '../../src/media/directory-media-storage';
 import { S3MediaStorage } from '../../src/media/s3-media-storage';
@@ -91,5 +93,12 @@ describe('S3 requests', () => {
     const storage = await createS3Storage(handleRequest, 100);
 
     await expect(storage.readFile('a.jpg')).rejects.toThrow(/abort/);
+  });
+
+  it('time out after a garbage collection', async () => {
+    setFlagsFromString('--expose-gc');
+    const storage = await createS3Storage(() => runInNewContext('gc()'), 500);
+
+    await expect(storage.writeFile('a.jpg', BYTES)).rejects.toThrow(/abort/);
   });
 });
