@@ -10,6 +10,7 @@ import type { ServerDependencies } from './dependencies';
 import { ErrorFilter } from './http/error.filter';
 import { registerOpenApiRoute } from './http/openapi';
 import { registerRequestLog } from './http/request-log';
+import { SECURITY_HEADERS } from './http/security-headers';
 import { createValidationPipe } from './http/validation';
 
 /** Long enough for a photo upload on a weak signal. */
@@ -25,6 +26,8 @@ export async function createServer(
   const adapter = new FastifyAdapter({
     bodyLimit: MAX_JSON_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // No Express-style middleware is used, and its plugin parses every URL a second time.
+    skipMiddie: true,
     trustProxy: settings.trustedProxies,
   });
   const app = await NestFactory.create<NestFastifyApplication>(
@@ -32,7 +35,7 @@ export async function createServer(
     adapter,
     { logger: ['error'], abortOnError: false },
   );
-  app.useSecurityHeaders();
+  app.useSecurityHeaders(SECURITY_HEADERS);
   app.useGlobalPipes(createValidationPipe());
   app.useGlobalFilters(new ErrorFilter(logger));
   await app.register(compression, { encodings: ['gzip'], globalDecompression: false });

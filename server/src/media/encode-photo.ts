@@ -13,8 +13,10 @@ const ENCODING_TIMEOUT_S = 20;
 const FILE_SIGNATURE = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 const SIGNATURE_BYTE_COUNT = 12;
 
-/** The memory for an image that is decoded whole: the pixel limit at 8-bit RGBA. */
-const MAX_DECODED_BYTES = MAX_PHOTO_MEGAPIXELS * 1e6 * 4;
+/** The memory for an image that is decoded whole: the pixel limit at 8-bit RGB. */
+const MAX_DECODED_BYTES = MAX_PHOTO_MEGAPIXELS * 1e6 * 3;
+/** Resizing buffers whole rows, so its memory grows with the width. */
+const MAX_INPUT_EDGE_PX = 16_384;
 
 /** A progressive 40-megapixel file is decoded whole, so concurrency determines peak memory. */
 const limitEncoding = pLimit(1);
@@ -44,6 +46,23 @@ function getMaxMegapixels(metadata: Metadata): number {
   return Math.min(megapixels, MAX_PHOTO_MEGAPIXELS);
 }
 
+function assertDecodableSize(metadata: Metadata): void {
+  const { width, height } = metadata;
+  const maxMegapixels = getMaxMegapixels(metadata);
+  if (width * height > maxMegapixels * 1e6) {
+    throw new ApiError(
+      'image_too_large',
+      `file must have at most ${maxMegapixels} megapixels, received ${width}×${height} pixels`,
+    );
+  }
+  if (Math.max(width, height) > MAX_INPUT_EDGE_PX) {
+    throw new ApiError(
+      'image_too_large',
+      `file must have at most ${MAX_INPUT_EDGE_PX} pixels per side, received ${width}×${height} pixels`,
+    );
+  }
+}
+
 /** sharp writes no metadata unless it is asked to, so this also removes the GPS position. */
 function encodeJpeg(input: string | Buffer, maxEdgePx: number, quality: number): Promise<Buffer> {
   return sharp(input, { autoOrient: true, failOn: 'error' })
@@ -66,14 +85,7 @@ export async function encodePhoto(filePath: string): Promise<EncodedPhoto> {
   const metadata = await sharp(filePath, { limitInputPixels: false })
     .metadata()
     .catch(rejectUndecodableFile);
-  const { width, height } = metadata;
-  const maxMegapixels = getMaxMegapixels(metadata);
-  if (width * height > maxMegapixels * 1e6) {
-    throw new ApiError(
-      'image_too_large',
-      `file must have at most ${maxMegapixels} megapixels, received ${width}×${height} pixels`,
-    );
-  }
+  assertDecodableSize(metadata);
   return limitEncoding(async () => {
     const photo = await encodeJpeg(filePath, MAX_PHOTO_EDGE_PX, PHOTO_JPEG_QUALITY);
     return { photo, thumbnail: await encodeJpeg(photo, THUMBNAIL_EDGE_PX, THUMBNAIL_JPEG_QUALITY) };

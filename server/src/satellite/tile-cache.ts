@@ -1,12 +1,11 @@
 import { SECOND_MS } from '@dinfa/core';
 import { LRUCache } from 'lru-cache';
+import { CACHE_ENTRY_OVERHEAD_BYTES } from '../common/cache-sizes';
 import type { Clock } from '../common/clock';
 import { createTileKey, type TileAddress } from './tile-address';
 
 /** A missing tile can appear later, whereas an existing one never changes. */
 const MISSING_TILE_TTL_MS = 30 * SECOND_MS;
-/** Covers the key and the objects, which outweigh the PNG of a clear sky. */
-const ENTRY_OVERHEAD_BYTES = 1024;
 
 /** Resolves with null for a tile that the source does not have. */
 type TileLoader = () => Promise<Buffer | null>;
@@ -22,7 +21,7 @@ export class TileCache {
   constructor(maxBytes: number, clock: Clock) {
     this.entries = new LRUCache({
       maxSize: maxBytes,
-      sizeCalculation: ({ bytes }): number => (bytes?.length ?? 0) + ENTRY_OVERHEAD_BYTES,
+      sizeCalculation: ({ bytes }): number => (bytes?.length ?? 0) + CACHE_ENTRY_OVERHEAD_BYTES,
       perf: { now: (): number => clock.getNow().getTime() },
       ttlResolution: 0,
       ignoreFetchAbort: true,

@@ -1,5 +1,6 @@
-import { MEGABYTE, SATELLITE_MISS_RATE_LIMIT } from '@dinfa/core';
+import { SATELLITE_MISS_RATE_LIMIT } from '@dinfa/core';
 import { Injectable } from '@nestjs/common';
+import { CACHE_BYTES } from '../common/cache-sizes';
 import { Clock } from '../common/clock';
 import { ApiError, createNotFoundError } from '../http/api-error';
 import { RateLimitsService } from '../rate-limits/rate-limits.service';
@@ -8,9 +9,6 @@ import { SatelliteSource } from './satellite-source';
 import { createTileKey, findSourceTile, type TileAddress } from './tile-address';
 import { TileCache } from './tile-cache';
 import { decodeSourceTile, encodeTile } from './tile-image';
-
-const SOURCE_CACHE_BYTES = 96 * MEGABYTE;
-const PNG_CACHE_BYTES = 64 * MEGABYTE;
 
 @Injectable()
 export class TilesService {
@@ -23,8 +21,8 @@ export class TilesService {
     private readonly rateLimits: RateLimitsService,
     clock: Clock,
   ) {
-    this.sourcePixels = new TileCache(SOURCE_CACHE_BYTES, clock);
-    this.pngs = new TileCache(PNG_CACHE_BYTES, clock);
+    this.sourcePixels = new TileCache(CACHE_BYTES.satellitePixels, clock);
+    this.pngs = new TileCache(CACHE_BYTES.satellitePngs, clock);
   }
 
   /** `getClientIp` parses proxy headers, so it is called only when the source is needed. */

@@ -1,6 +1,7 @@
-import { HOUR_MS } from '@dinfa/core';
+import { addMilliseconds, HOUR_MS, MINUTE_MS } from '@dinfa/core';
 import { describe, expect, vi } from 'vitest';
 import { EvaluatorService } from '../../src/alerts/evaluator/evaluator.service';
+import { AlertPushesRepository } from '../../src/alerts/push/alert-pushes.repository';
 import { JobsService } from '../../src/jobs/jobs.service';
 import { createPlot } from '../plots/requests';
 import { it } from './fixtures';
@@ -103,6 +104,20 @@ describe('failures', () => {
       expect(listBodies(server, grower)).toHaveLength(pushCount);
     },
   );
+
+  it('sends a push when the lease of a crashed attempt has ended', async ({ server, grower }) => {
+    const { app, clock } = server;
+    await app.get(EvaluatorService).evaluateRules();
+    const leaseEnd = addMilliseconds(clock.now, MINUTE_MS);
+    await app.get(AlertPushesRepository).leasePushes(grower.user.id, clock.now, leaseEnd);
+    await app.get(JobsService).runDueJobs();
+
+    clock.advanceTime(MINUTE_MS);
+    await server.queryRows('update graphile_worker._private_jobs set run_at = now()');
+    await app.get(JobsService).runDueJobs();
+
+    expect(listBodies(server, grower)).toHaveLength(1);
+  });
 
   it('loses neither the event nor the push when a run stops between them', async ({
     server,

@@ -11,13 +11,20 @@ async function fetchMetadata(client, path: string) {
   return sharp((await client.get(path)).body).metadata();
 }
 
-/** A small PNG whose header declares 50,000 × 50,000 pixels. */
-async function createDecompressionBomb() {
-  const bytes = await createImage().png().toBuffer();
-  bytes.writeUInt32BE(50_000, 16);
-  bytes.writeUInt32BE(50_000, 20);
+/** A small PNG whose header declares `edgePx` × `edgePx` pixels. */
+async function createDecompressionBomb(image = createImage().png(), edgePx = 50_000) {
+  const bytes = await image.toBuffer();
+  bytes.writeUInt32BE(edgePx, 16);
+  bytes.writeUInt32BE(edgePx, 20);
   bytes.writeUInt32BE(crc32(bytes.subarray(12, 29)), 29);
   return bytes;
+}
+
+function createInterlacedBomb() {
+  return createDecompressionBomb(
+    createImage().toColourspace('rgb16').png({ progressive: true }),
+    6000,
+  );
 }
 
 async function createTruncatedJpeg() {
@@ -77,6 +84,8 @@ describe('POST /media', () => {
     ['a file one byte over 10 MB', () => Buffer.alloc(MAX_PHOTO_BYTES + 1), 413, '10 MB'],
     ['a file of 11 MB', () => Buffer.alloc(11e6), 413, '10 MB'],
     ['a decompression bomb', createDecompressionBomb, 413, '40 megapixels'],
+    ['a very wide image', () => createImage(20_000, 1).png().toBuffer(), 413, '16384 pixels'],
+    ['a large 16-bit interlaced PNG', createInterlacedBomb, 413, '20 megapixels'],
   ])('refuses %s', async ([, createBytes, status, message], { server }) => {
     const uploader = await server.signIn();
 
