@@ -45,15 +45,19 @@ export class EvaluatorService implements OnModuleInit {
   async evaluateRules(now = this.clock.getNow()): Promise<EvaluationSummary> {
     const summary = { eventCount: 0, failedLocationCount: 0 };
     const refreshDeadlineMs = this.clock.getNow().getTime() + REFRESH_PERIOD_MS;
+    let firings: GroupFiring[] = [];
     for await (const groups of this.repository.readRuleGroups(this.settings.forecastGridDeg, now)) {
       const points = new Map(groups.map((group) => [this.forecasts.getPlaceKey(group), group]));
-      const forecasts = await this.loadForecasts(points, refreshDeadlineMs);
+      // PostgreSQL stores the previous batch's events while this process parses forecasts.
+      const [forecasts, eventCount] = await Promise.all([
+        this.loadForecasts(points, refreshDeadlineMs),
+        this.repository.recordFirings(firings, now),
+      ]);
       summary.failedLocationCount += points.size - forecasts.size;
-      summary.eventCount += await this.repository.recordFirings(
-        this.findFirings(groups, forecasts, now),
-        now,
-      );
+      summary.eventCount += eventCount;
+      firings = this.findFirings(groups, forecasts, now);
     }
+    summary.eventCount += await this.repository.recordFirings(firings, now);
     await this.pushes.enqueueDuePushes();
     this.logger.info(summary, 'alert rules evaluated');
     return summary;
