@@ -10,7 +10,7 @@ import type { ServerDependencies } from './dependencies';
 import { ErrorFilter } from './http/error.filter';
 import { registerOpenApiRoute } from './http/openapi';
 import { registerRequestLog } from './http/request-log';
-import { SECURITY_HEADERS } from './http/security-headers';
+import { registerSecurityHeaders } from './http/security-headers';
 import { createValidationPipe } from './http/validation';
 
 /** Long enough for a photo upload on a weak signal. */
@@ -35,7 +35,7 @@ export async function createServer(
     adapter,
     { logger: ['error'], abortOnError: false },
   );
-  app.useSecurityHeaders(SECURITY_HEADERS);
+  registerSecurityHeaders(adapter.getInstance());
   app.useGlobalPipes(createValidationPipe());
   app.useGlobalFilters(new ErrorFilter(logger));
   await app.register(compression, { encodings: ['gzip'], globalDecompression: false });

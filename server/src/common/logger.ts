@@ -1,8 +1,9 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { pino, type DestinationStream, type LevelWithSilent } from 'pino';
+import { pino, type DestinationStream, type Level, type LevelWithSilent } from 'pino';
 
 /** Writes JSON lines. Pass an exception as the `error` field. */
 export abstract class Logger {
+  abstract isLevelEnabled(level: Level): boolean;
   abstract debug(fields: object, message: string): void;
   abstract info(fields: object, message: string): void;
   abstract warn(fields: object, message: string): void;
