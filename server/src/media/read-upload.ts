@@ -14,6 +14,8 @@ function rejectInvalidForm(cause?: unknown): never {
 
 /** Yields the bytes of the multipart field `file` as they arrive. */
 export async function* readUpload(request: FastifyRequest): AsyncGenerator<Buffer> {
+  // The plugin would wait for ever for a client that has already disconnected.
+  if (request.raw.destroyed) rejectInvalidForm();
   // The plugin's own size error is lost for some chunk boundaries, so `truncated` is checked.
   const part = await request
     .file({ limits: FORM_LIMITS, throwFileSizeLimit: false })
