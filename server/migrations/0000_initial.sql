@@ -156,6 +156,11 @@ CREATE TABLE "forecasts" (
 	"hours" json NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "worker_heartbeats" (
+	"worker_id" text PRIMARY KEY NOT NULL,
+	"sent_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "measurements" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -400,9 +405,11 @@ ALTER TABLE "stations" ADD CONSTRAINT "stations_owner_id_accounts_user_id_fk" FO
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "alert_events_owner_id_created_at_id_index" ON "alert_events" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "alert_events_rule_id_index" ON "alert_events" USING btree ("rule_id");--> statement-breakpoint
+CREATE INDEX "alert_events_created_at_index" ON "alert_events" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "alert_pushes_owner_id_index" ON "alert_pushes" USING btree ("owner_id") WHERE "alert_pushes"."due_at" is not null;--> statement-breakpoint
 CREATE INDEX "alert_rules_owner_id_created_at_id_index" ON "alert_rules" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "alert_rules_plot_id_index" ON "alert_rules" USING btree ("plot_id");--> statement-breakpoint
+CREATE INDEX "alert_rules_deleted_at_index" ON "alert_rules" USING btree ("deleted_at") WHERE "alert_rules"."deleted_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "alert_rules_location_type_index" ON "alert_rules" USING btree (coalesce("plot_id", "owner_id"),"owner_id","type") WHERE "alert_rules"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "push_tokens_session_id_index" ON "push_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "blocks_member_id_index" ON "blocks" USING btree ("member_id");--> statement-breakpoint
@@ -419,10 +426,12 @@ CREATE UNIQUE INDEX "reports_target_id_target_type_reporter_id_index" ON "report
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "station_corrections_owner_id_index" ON "station_corrections" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "measurements_owner_id_created_at_id_index" ON "measurements" USING btree ("owner_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "measurements_deleted_at_index" ON "measurements" USING btree ("deleted_at") WHERE "measurements"."deleted_at" is not null;--> statement-breakpoint
 CREATE INDEX "media_uploader_id_index" ON "media" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "media_post_id_index" ON "media" USING btree ("post_id");--> statement-breakpoint
 CREATE INDEX "media_state_created_at_index" ON "media" USING btree ("state","created_at") WHERE state in ('uploaded', 'discarded');--> statement-breakpoint
 CREATE INDEX "plots_owner_id_created_at_id_index" ON "plots" USING btree ("owner_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "plots_deleted_at_index" ON "plots" USING btree ("deleted_at") WHERE "plots"."deleted_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "purchases_paid_unique" ON "purchases" USING btree ("user_id","transaction_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "purchases_attempt_unique" ON "purchases" USING btree ("user_id","product_id") WHERE "purchases"."transaction_key" is null;--> statement-breakpoint
 CREATE INDEX "stations_owner_id_created_at_id_index" ON "stations" USING btree ("owner_id","created_at","id");

@@ -1,17 +1,6 @@
 import { getItem, type ProductId, type PurchaseAttempt, type PurchaseState } from '@dinfa/core';
 import { Injectable } from '@nestjs/common';
-import {
-  and,
-  desc,
-  eq,
-  exists,
-  isNull,
-  lt,
-  lte,
-  sql,
-  type SQL,
-  type SQLWrapper,
-} from 'drizzle-orm';
+import { and, desc, eq, isNull, lt, lte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import { accounts } from '../accounts/accounts.tables';
 import { Database } from '../database/database';
@@ -53,7 +42,8 @@ export function matchProductOwner(userIdColumn: SQLWrapper, productId: ProductId
         eq(storeTransactions.isRefunded, false),
       ),
     );
-  return exists(activePurchases).mapWith(Boolean);
+  // For EXISTS, PostgreSQL may hash every user's purchases instead of looking up one user's.
+  return sql`(${activePurchases.limit(1)} is not null)`.mapWith(Boolean);
 }
 
 @Injectable()

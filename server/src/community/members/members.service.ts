@@ -5,7 +5,7 @@ import { ApiError, createNotFoundError } from '../../http/api-error';
 import { createPage, type Cursor } from '../../http/paging';
 import { MembersRepository } from './members.repository';
 
-const PAGE_SIZE = 100;
+const PAGE_SIZE = 30;
 
 function assertOtherUser(userId: string, memberId: string): void {
   if (userId === memberId) throw new ApiError('own_content', "id must not be the caller's own id");
