@@ -13,14 +13,6 @@ import { z } from 'zod';
 const MAX_UNIT_LENGTH = 16;
 const MAX_ACKNOWLEDGEMENT_COUNT = 100;
 
-/** Zod parses every item before it checks the length, so an oversized list is shortened first. */
-function createListSchema<Item>(itemSchema: z.ZodType<Item>, maxCount: number): z.ZodType<Item[]> {
-  return z.preprocess(
-    (items) => (Array.isArray(items) ? items.slice(0, maxCount + 1) : items),
-    z.array(itemSchema).max(maxCount, `must hold at most ${maxCount} items`),
-  );
-}
-
 // A station resends a refused batch, so one faulty sensor or timestamp must not fail the request.
 const sensorValueSchema = z.number().nullish().catch(null);
 const readingTimeSchema = z.iso.datetime({ offset: true }).nullish().catch(null);
@@ -43,9 +35,9 @@ export const ingestRequestSchema = z.object({
   lon: sensorValueSchema,
   batteryPct: sensorValueSchema,
   solarW: sensorValueSchema,
-  readings: createListSchema(readingSchema, MAX_INGEST_READING_COUNT),
-  deviceReadings: createListSchema(deviceReadingSchema, MAX_INGEST_READING_COUNT).optional(),
-  acknowledgedCommandIds: createListSchema(idSchema, MAX_ACKNOWLEDGEMENT_COUNT).optional(),
+  readings: z.array(readingSchema).max(MAX_INGEST_READING_COUNT),
+  deviceReadings: z.array(deviceReadingSchema).max(MAX_INGEST_READING_COUNT).optional(),
+  acknowledgedCommandIds: z.array(idSchema).max(MAX_ACKNOWLEDGEMENT_COUNT).optional(),
 });
 export type IngestRequest = z.infer<typeof ingestRequestSchema>;
 
