@@ -1,6 +1,9 @@
 import { addMilliseconds, HOUR_MS, type AlertCondition, type LatLon } from '@dinfa/core';
 import { Injectable } from '@nestjs/common';
 import { Pool } from 'pg';
+import { Logger } from '../../common/logger';
+import { Settings } from '../../common/settings';
+import { createPool } from '../../database/database';
 import type { Firing } from './firing';
 
 const MIN_FIRING_INTERVAL_MS = 6 * HOUR_MS;
@@ -61,11 +64,16 @@ const RECORD_FIRINGS = `
 /** Plain SQL, because Drizzle has neither cursors nor this kind of statement. */
 @Injectable()
 export class EvaluatorRepository {
-  constructor(private readonly pool: Pool) {}
+  constructor(
+    private readonly pool: Pool,
+    private readonly settings: Settings,
+    private readonly logger: Logger,
+  ) {}
 
   /** Yields the enabled rules that may fire at `now`, in batches ordered by grid point. */
   async *readRuleGroups(gridDeg: number, now: Date): AsyncGenerator<RuleGroup[]> {
-    const client = await this.pool.connect();
+    // A connection without the shared pool's timeouts, because the query reads every rule.
+    const client = await createPool(this.settings.databaseUrl, this.logger).connect();
     try {
       await client.query(DECLARE_GROUP_CURSOR, [
         gridDeg,
