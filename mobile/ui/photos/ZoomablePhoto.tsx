@@ -1,20 +1,11 @@
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  clamp,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 import type { PostPhoto } from '../../api/community';
+import { PhotoZoom } from './PhotoZoom';
 
-const MAX_SCALE = 4;
-const DOUBLE_TAP_SCALE = 2.5;
 const MIN_SWIPE_DISTANCE = 60;
-const TIMING = { duration: 180 };
 
 interface Props {
   photo: PostPhoto;
@@ -25,51 +16,34 @@ interface Props {
 
 /** A pinch or a double tap zooms. A drag pans while zoomed in, and is a swipe otherwise. */
 export function ZoomablePhoto({ photo, label, onSwipe }: Props): ReactNode {
-  const { width, height } = useWindowDimensions();
-  const scale = useSharedValue(1);
-  const offsetX = useSharedValue(0);
-  const offsetY = useSharedValue(0);
+  const frame = useWindowDimensions();
+  const [zoom] = useState(() => new PhotoZoom(frame));
 
-  const movePhoto = (changeX: number, changeY: number): void => {
-    'worklet';
-    const overflowRatio = (scale.get() - 1) / 2;
-    offsetX.set(clamp(offsetX.get() + changeX, -width * overflowRatio, width * overflowRatio));
-    offsetY.set(clamp(offsetY.get() + changeY, -height * overflowRatio, height * overflowRatio));
-  };
-  const pinch = Gesture.Pinch().onChange(({ scaleChange }) => {
-    scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE));
-    movePhoto(0, 0);
-  });
+  const pinch = Gesture.Pinch()
+    .runOnJS(true)
+    .onChange(({ scaleChange }) => zoom.multiplyScale(scaleChange));
   const pan = Gesture.Pan()
+    .runOnJS(true)
     .averageTouches(true)
-    .onChange(({ changeX, changeY }) => movePhoto(changeX, changeY));
+    .onChange(({ changeX, changeY }) => zoom.movePhoto(changeX, changeY));
   const swipe = Gesture.Pan()
+    .runOnJS(true)
     .maxPointers(1)
     .onEnd(({ translationX }, isCompleted) => {
-      if (isCompleted && scale.get() === 1 && Math.abs(translationX) >= MIN_SWIPE_DISTANCE) {
-        scheduleOnRN(onSwipe, -Math.sign(translationX));
+      if (isCompleted && !zoom.isZoomedIn && Math.abs(translationX) >= MIN_SWIPE_DISTANCE) {
+        onSwipe(-Math.sign(translationX));
       }
     });
   const doubleTap = Gesture.Tap()
+    .runOnJS(true)
     .numberOfTaps(2)
     .maxDistance(MIN_SWIPE_DISTANCE / 2)
-    .onStart(() => {
-      scale.set(withTiming(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE, TIMING));
-      offsetX.set(withTiming(0, TIMING));
-      offsetY.set(withTiming(0, TIMING));
-    });
-  const zoomStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: offsetX.get() },
-      { translateY: offsetY.get() },
-      { scale: scale.get() },
-    ],
-  }));
+    .onStart(() => zoom.toggleZoom());
 
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, swipe, doubleTap)}>
       <View accessible role="img" aria-label={label} style={styles.frame}>
-        <Animated.View style={[styles.content, zoomStyle]}>
+        <Animated.View style={[styles.content, zoom.style]}>
           <Image
             source={photo.url}
             placeholder={{ uri: photo.thumbnailUrl }}
