@@ -3,7 +3,7 @@ import { createStorageKey, DEVICE_SCOPE } from '../../mobile/state/storage/keys'
 import { createSecret, hashSecret } from '../../server/src/common/secrets';
 import { runStatement } from '../databases';
 import { DEMO_USERS } from '../demo';
-import type { Scene } from './scene';
+import type { PhoneState } from './scene';
 
 const EMAILS = { grower: DEMO_USERS[0].email, newMember: DEMO_USERS[3].email };
 
@@ -30,15 +30,15 @@ async function createSessionItem(databaseUrl: string, email: string): Promise<St
   });
 }
 
-/** Returns the browser storage of a phone in the state that `scene` starts from. */
+/** Returns the browser storage of a phone in the given state. */
 export async function createPreviewStorage(
-  scene: Scene,
+  { user, isLocationDenied }: PhoneState,
   language: Language,
   databaseUrl: string,
 ): Promise<StorageItem[]> {
-  if (scene.user === 'freshInstall') return [];
+  if (user === 'freshInstall') return [];
   const items = [createStoreItem('preferences', { language, theme: 'system', isOnboarded: true })];
-  if (!scene.isLocationDenied) items.push({ name: 'preview.locationPermission', value: 'granted' });
-  if (scene.user !== 'guest') items.push(await createSessionItem(databaseUrl, EMAILS[scene.user]));
+  if (!isLocationDenied) items.push({ name: 'preview.locationPermission', value: 'granted' });
+  if (user !== 'guest') items.push(await createSessionItem(databaseUrl, EMAILS[user]));
   return items;
 }

@@ -12,11 +12,14 @@ export interface SceneContext {
   pressControl: (name: string) => Promise<void>;
 }
 
-export interface Scene {
-  path: string;
+export interface PhoneState {
   /** `grower` is Demo grower 1, who has demo data. `newMember` is Demo grower 4, who has none. */
   user: 'freshInstall' | 'guest' | 'grower' | 'newMember';
   isLocationDenied?: boolean;
+}
+
+export interface Scene extends PhoneState {
+  path: string;
   runSteps: (context: SceneContext) => Promise<void>;
 }
 

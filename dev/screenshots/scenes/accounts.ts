@@ -1,7 +1,7 @@
+import { randomInt } from 'node:crypto';
 import { accountMessages } from '../../../mobile/i18n/accounts';
 import { commonMessages } from '../../../mobile/i18n/common';
 import { onboardingMessages } from '../../../mobile/i18n/onboarding';
-import { DEMO_USERS } from '../../demo';
 import type { Scenes } from '../scene';
 
 export default {
@@ -18,7 +18,8 @@ export default {
       await pressControl(messages.signIn);
       await pressControl(messages.sendLink);
       await captureScreen('sign-in-invalid-address');
-      await page.getByRole('textbox').fill(DEMO_USERS[0].email);
+      // A new address for each variant stays within the limit on sign-in mails.
+      await page.getByRole('textbox').fill(`grower${randomInt(100, 1000)}@example.com`);
       await pressControl(messages.sendLink);
       await captureScreen('sign-in-link-sent');
     },
