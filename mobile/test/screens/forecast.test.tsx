@@ -110,6 +110,19 @@ describe('offline', () => {
     expect(screen.getByLabelText('Now 19°')).toBeOnTheScreen();
   });
 
+  it('shows the cache at once while the request and the position both stay pending', async () => {
+    const phone = createPhone();
+    await cacheForecast(phone, HOUR_MS);
+    const getForecast = jest.fn(() => new Promise(() => {}));
+    phone.backend.forecast.createApi = () => ({ getForecast });
+    phone.geolocation.position = new Promise(() => {});
+
+    await launchApp(phone);
+
+    expect(getForecast).toHaveBeenCalled();
+    expect(screen.getByLabelText('Now 28°')).toBeOnTheScreen();
+  });
+
   it('says that there is no forecast without a cache', async () => {
     const phone = createPhone();
     await setOnline(phone, false);

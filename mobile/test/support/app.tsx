@@ -1,5 +1,7 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { ScrollView } from 'react-native';
 import { ServicesProvider } from '../../state/ServicesProvider';
 import type { Device } from './phone';
 
@@ -51,4 +53,19 @@ export async function pressControl(name: string | RegExp) {
 export async function typeText(label: string | RegExp, text: string) {
   const input = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(input, text));
+}
+
+export async function spendTimeInBackground(durationMs: number) {
+  await act(async () => focusManager.setFocused(false));
+  jest.setSystemTime(Date.now() + durationMs);
+  await act(async () => focusManager.setFocused(true));
+  await advanceTime();
+}
+
+/** Scrolls the list of the top screen to `offsetY`. In tests, every item is 100 dp high. */
+export async function scrollList(offsetY: number) {
+  fireEvent.scroll(screen.UNSAFE_getAllByType(ScrollView).at(-1), {
+    nativeEvent: { contentOffset: { x: 0, y: offsetY } },
+  });
+  await advanceTime();
 }

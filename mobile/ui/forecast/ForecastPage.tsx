@@ -1,10 +1,10 @@
-import { getUpcomingHours, summarizeDays } from '@dinfa/core';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { forecastMessages } from '../../i18n/forecast';
 import { useMessages } from '../../i18n/messages';
 import { formatNumber } from '../../i18n/numbers';
 import { useForecast } from '../../state/forecast/useForecast';
+import { useForecastPeriods } from '../../state/forecast/useForecastPeriods';
 import { useCurrentPosition } from '../../state/location/useCurrentPosition';
 import type { ForecastLocation } from '../../state/location/useSelectedLocation';
 import { useIsOffline } from '../../state/queries/useIsOffline';
@@ -29,8 +29,7 @@ export function ForecastPage({ location }: { location: ForecastLocation }): Reac
   const { refreshPosition } = useCurrentPosition();
   const { forecast, nearbyDistanceM = 0, query } = useForecast(location);
   const isOffline = useIsOffline(query.error);
-  const hours = useMemo(() => getUpcomingHours(forecast?.hours ?? [], now), [forecast, now]);
-  const days = useMemo(() => (forecast ? summarizeDays(forecast, now) : []), [forecast, now]);
+  const { hours, days } = useForecastPeriods(forecast, now);
   const [currentHour] = hours;
 
   const refreshForecast = (): Promise<unknown> => {

@@ -1,6 +1,5 @@
-import { getUpcomingHours, summarizeDays } from '@dinfa/core';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { forecastMessages } from '../../i18n/forecast';
 import { useMessages } from '../../i18n/messages';
@@ -8,6 +7,7 @@ import { formatRain, formatTemperature } from '../../i18n/numbers';
 import { plotMessages } from '../../i18n/plots';
 import { unitMessages } from '../../i18n/units';
 import { useForecast } from '../../state/forecast/useForecast';
+import { useForecastPeriods } from '../../state/forecast/useForecastPeriods';
 import { toPlotLocation, useOpenForecast } from '../../state/location/useSelectedLocation';
 import type { ListedPlot } from '../../state/plots/plotWrites';
 import { useNow } from '../../state/useNow';
@@ -27,7 +27,8 @@ export function PlotWeatherRow({ plot }: { plot: ListedPlot }): ReactNode {
   const openForecast = useOpenForecast();
   const now = useNow();
   const { forecast } = useForecast(toPlotLocation(plot));
-  const today = useMemo(() => forecast && summarizeDays(forecast, now)[0], [forecast, now]);
+  const { hours, days } = useForecastPeriods(forecast, now);
+  const [today] = days;
 
   return (
     <Touchable
@@ -50,13 +51,7 @@ export function PlotWeatherRow({ plot }: { plot: ListedPlot }): ReactNode {
         </Column>
         <Icon glyph={CaretRightIcon} size={16} weight="bold" />
       </Row>
-      {forecast && (
-        <SprayAdviceRow
-          hours={getUpcomingHours(forecast.hours, now)}
-          timeZone={forecast.timeZone}
-          now={now}
-        />
-      )}
+      {forecast && <SprayAdviceRow hours={hours} timeZone={forecast.timeZone} now={now} />}
     </Touchable>
   );
 }

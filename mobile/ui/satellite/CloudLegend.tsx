@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMessages } from '../../i18n/messages';
 import { satelliteMessages } from '../../i18n/satellite';
@@ -11,7 +11,7 @@ const CLOUD_KINDS = ['low', 'high', 'thick', 'storm'] as const;
 const LEFT = { x: 0, y: 0 };
 const RIGHT = { x: 1, y: 0 };
 
-export function CloudLegend(): ReactNode {
+export const CloudLegend = memo(function CloudLegend(): ReactNode {
   const messages = useMessages(satelliteMessages);
   return (
     <Column>
@@ -38,6 +38,6 @@ export function CloudLegend(): ReactNode {
       </Text>
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({ swatch: { height: 10 } });

@@ -13,6 +13,12 @@ export class FakePlots {
     return this.rows.get(id);
   }
 
+  addPlots(ownerId: string, plotCount: number) {
+    for (let number = 1; number <= plotCount; number++) {
+      this.addPlot(ownerId, { name: `Plot ${number}` });
+    }
+  }
+
   listPlots(ownerId: string) {
     return [...this.rows.values()].filter((plot) => plot.ownerId === ownerId).reverse();
   }
