@@ -1,14 +1,9 @@
-import {
-  alertRuleInputSchema,
-  idSchema,
-  type AlertEvent,
-  type AlertRule,
-  type Page,
-} from '@dinfa/core';
-import type { InfiniteData } from '@tanstack/react-query';
+import { alertRuleInputSchema, idSchema, type AlertEvent, type AlertRule } from '@dinfa/core';
 import { z } from 'zod';
 import { updateCachedQuery } from '../queries/queryClient';
-import { upsertItem } from '../writes/listUpdates';
+import type { AppQueryKey } from '../queries/queryKeys';
+import { mapPages, type Pages } from '../queries/usePagedQuery';
+import { replaceItem, upsertItem } from '../writes/listUpdates';
 import type { WriteContext } from '../writes/writeContext';
 
 export const alertRuleWriteSchema = z.object({
@@ -26,6 +21,14 @@ export const alertEventWriteSchema = z.object({
   entityId: idSchema,
 });
 
+export function createAlertRulesKey(scope: string): AppQueryKey {
+  return [scope, 'alertRules'];
+}
+
+export function createAlertEventsKey(scope: string): AppQueryKey {
+  return [scope, 'alertEvents'];
+}
+
 export async function sendAlertRuleWrite(
   { operation, entityId: id, input }: z.infer<typeof alertRuleWriteSchema>,
   { api, services, userId }: WriteContext,
@@ -34,7 +37,7 @@ export async function sendAlertRuleWrite(
     operation === 'create'
       ? await api.alerts.createRule({ ...input, id })
       : await api.alerts.updateRule(id, input);
-  await updateCachedQuery<AlertRule[]>(services.queryClient, [userId, 'alertRules'], (rules) =>
+  await updateCachedQuery<AlertRule[]>(services.queryClient, createAlertRulesKey(userId), (rules) =>
     upsertItem(rules, rule),
   );
 }
@@ -44,13 +47,9 @@ export async function sendAlertEventWrite(
   { api, services, userId }: WriteContext,
 ): Promise<void> {
   const readEvent = await api.alerts.markEventRead(entityId);
-  const updatePage = (page: Page<AlertEvent>): Page<AlertEvent> => ({
-    ...page,
-    items: page.items.map((event) => (event.id === entityId ? readEvent : event)),
-  });
-  await updateCachedQuery<InfiniteData<Page<AlertEvent>>>(
+  await updateCachedQuery<Pages<AlertEvent>>(
     services.queryClient,
-    [userId, 'alertEvents'],
-    (data) => ({ ...data, pages: data.pages.map(updatePage) }),
+    createAlertEventsKey(userId),
+    (data) => mapPages(data, (events) => replaceItem(events, readEvent)),
   );
 }

@@ -15,6 +15,7 @@ import { useMessages } from '../../i18n/messages';
 import { useApi, useQueryScope, useUserId } from '../accounts/useSession';
 import { useCurrentPosition } from '../location/useCurrentPosition';
 import { useServices } from '../ServicesProvider';
+import { createAlertEventsKey } from './alertWrites';
 import { useAlertRules } from './useAlertRules';
 import { useNotificationPermission } from './useNotificationPermission';
 
@@ -79,7 +80,7 @@ export function useAlertSync(): void {
   useEffect(
     () =>
       notifications.subscribeToTaps(() => {
-        void queryClient.invalidateQueries({ queryKey: [scope, 'alertEvents'] });
+        void queryClient.invalidateQueries({ queryKey: createAlertEventsKey(scope) });
         router.navigate('/alerts?view=history');
       }),
     [notifications, queryClient, scope],

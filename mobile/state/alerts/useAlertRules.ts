@@ -9,9 +9,11 @@ import {
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useApi, useQueryScope, useUserId } from '../accounts/useSession';
+import { OWN_DATA_STALE_TIME_MS } from '../queries/queryClient';
 import { useServices } from '../ServicesProvider';
 import { upsertItem } from '../writes/listUpdates';
 import { useEnqueueWrite, usePendingEntries } from '../writes/useWrites';
+import { createAlertRulesKey } from './alertWrites';
 import { useNotificationPermission } from './useNotificationPermission';
 
 type ListedRule = NewAlertRule & { isPending?: boolean };
@@ -28,9 +30,10 @@ interface AlertRulesState {
 export function useAlertRules(): AlertRulesState {
   const api = useApi();
   const query = useQuery({
-    queryKey: [useQueryScope(), 'alertRules'],
+    queryKey: createAlertRulesKey(useQueryScope()),
     queryFn: api.alerts.listRules,
     enabled: useUserId() !== null,
+    staleTime: OWN_DATA_STALE_TIME_MS,
   });
   const entries = usePendingEntries('alertRule');
   const rules = useMemo(

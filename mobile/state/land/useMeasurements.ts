@@ -2,6 +2,7 @@ import type { Measurement, MeasurementInput } from '@dinfa/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useApi, useQueryScope, useUserId } from '../accounts/useSession';
+import { OWN_DATA_STALE_TIME_MS } from '../queries/queryClient';
 import { useServices } from '../ServicesProvider';
 import { useEnqueueWrite, usePendingEntries } from '../writes/useWrites';
 import {
@@ -21,6 +22,7 @@ export function useMeasurements(): MeasurementsState {
     queryKey: createMeasurementsKey(useQueryScope()),
     queryFn: useApi().measurements.listMeasurements,
     enabled: useUserId() !== null,
+    staleTime: OWN_DATA_STALE_TIME_MS,
   });
   const entries = usePendingEntries('measurement');
   const measurements = useMemo(

@@ -2,6 +2,7 @@ import type { Plot } from '@dinfa/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useApi, useQueryScope, useUserId } from '../accounts/useSession';
+import { OWN_DATA_STALE_TIME_MS } from '../queries/queryClient';
 import { usePendingEntries } from '../writes/useWrites';
 import { applyPlotEntry, createPlotsKey, type ListedPlot } from './plotWrites';
 
@@ -17,6 +18,7 @@ export function usePlots(): PlotsState {
     queryKey: createPlotsKey(useQueryScope()),
     queryFn: api.plots.listPlots,
     enabled: useUserId() !== null,
+    staleTime: OWN_DATA_STALE_TIME_MS,
   });
   const entries = usePendingEntries('plot');
   const plots = useMemo(

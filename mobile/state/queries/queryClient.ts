@@ -1,8 +1,11 @@
-import { MINUTE_MS } from '@dinfa/core';
+import { HOUR_MS, MINUTE_MS } from '@dinfa/core';
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { isRequestError } from '../../api/errors';
 import type { CrashReporter } from '../dependencies';
 import type { AppQueryKey } from './queryKeys';
+
+/** For lists that only their owner changes. A write on this phone updates the cache itself. */
+export const OWN_DATA_STALE_TIME_MS = HOUR_MS;
 
 export function createQueryClient(crashReporter: CrashReporter): QueryClient {
   const onError = (error: Error): void => {

@@ -1,13 +1,18 @@
-import type { Page } from '@dinfa/core';
+import { MINUTE_MS, type Page } from '@dinfa/core';
 import {
+  focusManager,
+  hashKey,
   noop,
   useInfiniteQuery,
   useQueryClient,
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import type { AppQueryKey } from './queryKeys';
+
+/** Up to this age, a list of several pages keeps them when the app returns to the foreground. */
+const MAX_RETAINED_PAGES_AGE_MS = 15 * MINUTE_MS;
 
 type Cursor = string | null;
 export type Pages<Item> = InfiniteData<Page<Item>, Cursor>;
@@ -37,6 +42,24 @@ export function listPageItems<Item>(pages: Pages<Item> | undefined): Item[] {
   return pages?.pages.flatMap((page) => page.items) ?? [];
 }
 
+export function mapPages<Item>(
+  data: Pages<Item>,
+  mapItems: (items: Item[], pageIndex: number) => Item[],
+): Pages<Item> {
+  return {
+    ...data,
+    pages: data.pages.map((page, index) => ({ ...page, items: mapItems(page.items, index) })),
+  };
+}
+
+function hasSeveralPages(data: Pages<unknown> | undefined): boolean {
+  return data !== undefined && data.pages.length > 1;
+}
+
+/**
+ * An automatic refetch would download every loaded page again, so a list of several pages is reset
+ * to its first page instead.
+ */
 export function usePagedQuery<Item>({
   queryKey,
   fetchPage,
@@ -53,17 +76,33 @@ export function usePagedQuery<Item>({
   const query = useInfiniteQuery<Page<Item>, Error, Pages<Item>, AppQueryKey, Cursor>({
     ...options,
     enabled: isEnabled,
-    refetchOnMount: 'always',
+    refetchOnMount: ({ state }) => (hasSeveralPages(state.data) ? false : 'always'),
+    refetchOnWindowFocus: ({ state }) => !hasSeveralPages(state.data),
+    refetchOnReconnect: ({ state }) => !hasSeveralPages(state.data),
     initialData: () => findInitialData?.()?.data,
     initialDataUpdatedAt: () => findInitialData?.()?.updatedAt,
   });
+  const refreshList = (): Promise<unknown> =>
+    queryClient.infiniteQuery({ ...options, pages: 1, staleTime: 0 }).catch(noop);
+
+  const resetOldPages = useEffectEvent((minAgeMs: number) => {
+    const isOld = Date.now() - query.dataUpdatedAt >= minAgeMs;
+    if (hasSeveralPages(query.data) && isOld) void refreshList();
+  });
+  const queryHash = hashKey(queryKey);
+  useEffect(() => {
+    resetOldPages(0);
+    return focusManager.subscribe((isForeground) => {
+      if (isForeground) resetOldPages(MAX_RETAINED_PAGES_AGE_MS);
+    });
+  }, [queryHash]);
+
   return {
     items: useMemo(() => listPageItems(query.data), [query.data]),
     query,
     loadNextPage: () => {
       if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
     },
-    refreshList: () =>
-      queryClient.infiniteQuery({ ...options, pages: 1, staleTime: 0 }).catch(noop),
+    refreshList,
   };
 }

@@ -21,7 +21,7 @@ export function AlertHistoryPage(): ReactNode {
   const messages = useMessages(alertMessages);
   const now = useNow();
   const openForecast = useOpenForecast();
-  const { items, unreadItems, markItemsRead, query } = useAlertHistory();
+  const { items, unreadItems, markItemsRead, query, loadNextPage, refreshList } = useAlertHistory();
   const markRead = useAction(markItemsRead);
 
   const openItem = (item: AlertHistoryItem): void => {
@@ -60,8 +60,8 @@ export function AlertHistoryPage(): ReactNode {
           <QueryFallback query={query} skeletonHeights={[120, 120, 120]} />
         )
       }
-      onRefresh={query.refetch}
-      onEndReached={() => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })}
+      onRefresh={refreshList}
+      onEndReached={loadNextPage}
     />
   );
 }

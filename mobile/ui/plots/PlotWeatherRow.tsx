@@ -10,6 +10,7 @@ import { useForecast } from '../../state/forecast/useForecast';
 import { useForecastPeriods } from '../../state/forecast/useForecastPeriods';
 import { toPlotLocation, useOpenForecast } from '../../state/location/useSelectedLocation';
 import type { ListedPlot } from '../../state/plots/plotWrites';
+import { useIsStable } from '../../state/useIsStable';
 import { useNow } from '../../state/useNow';
 import { spacing } from '../../theme';
 import { SprayAdviceRow } from '../advice/WorkAdviceCard';
@@ -19,6 +20,9 @@ import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
+/** A row that only scrolls past makes no request, which keeps a long list within the rate limit. */
+const FETCH_DELAY_MS = 700;
+
 /** Today's weather on a plot. A press opens the plot's forecast. */
 export function PlotWeatherRow({ plot }: { plot: ListedPlot }): ReactNode {
   const messages = useMessages(forecastMessages);
@@ -26,7 +30,7 @@ export function PlotWeatherRow({ plot }: { plot: ListedPlot }): ReactNode {
   const hint = useMessages(plotMessages).showForecast(plot.name);
   const openForecast = useOpenForecast();
   const now = useNow();
-  const { forecast } = useForecast(toPlotLocation(plot));
+  const { forecast } = useForecast(toPlotLocation(plot), useIsStable(plot.id, FETCH_DELAY_MS));
   const { hours, days } = useForecastPeriods(forecast, now);
   const [today] = days;
 
