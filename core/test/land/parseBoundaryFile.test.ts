@@ -187,6 +187,12 @@ it.each([
     'invalidCoordinates',
   ],
   [
+    'a GPX file with 50,001 elements',
+    'a.gpx',
+    `<gpx>${'<wpt lat="16" lon="102"/>'.repeat(50_000)}</gpx>`,
+    'tooManyElements',
+  ],
+  [
     'a decimal comma in GPX',
     'a.gpx',
     '<gpx><rte><rtept lat="16,5" lon="102,5"/></rte></gpx>',

@@ -1,9 +1,22 @@
 import { gpx, kml } from '@tmcw/togeojson';
 import { DOMParser, onErrorStopParsing, type Document } from '@xmldom/xmldom';
-import { BoundaryFileError } from './boundary';
+import { BoundaryFileError, MAX_XML_ELEMENT_COUNT } from './boundary';
 import { isDecimalNumber } from './values';
 
+function assertElementCount(text: string): void {
+  const startTagPattern = /<[^/!?]/g;
+  for (let elementCount = 1; startTagPattern.test(text); elementCount++) {
+    if (elementCount > MAX_XML_ELEMENT_COUNT) {
+      throw new BoundaryFileError(
+        'tooManyElements',
+        `The file has too many XML elements: the limit is ${MAX_XML_ELEMENT_COUNT}`,
+      );
+    }
+  }
+}
+
 function parseXml(text: string): Document {
+  assertElementCount(text);
   return new DOMParser({ onError: onErrorStopParsing, locator: false }).parseFromString(
     text.trim(),
     'text/xml',
