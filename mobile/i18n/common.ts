@@ -33,6 +33,12 @@ export const commonMessages = defineMessages({
       ambiguousComma: 'Use a point for decimals, such as 1.5.',
       notNumeric: 'Use digits only, such as 12 or 1.5.',
     } satisfies Record<TypedNumberError, string>,
+    rangeErrors: {
+      inclusive: (min: string, max: string): string => `Enter a number from ${min} to ${max}.`,
+      aboveMin: (min: string, max: string): string =>
+        `Enter a number above ${min} and up to ${max}.`,
+      integer: (min: string, max: string): string => `Enter a whole number from ${min} to ${max}.`,
+    },
     tabs: {
       index: 'Forecast',
       land: 'Land',
@@ -65,6 +71,11 @@ export const commonMessages = defineMessages({
       empty: 'กรุณาใส่ตัวเลข',
       ambiguousComma: 'ใช้จุดสำหรับทศนิยม เช่น 1.5',
       notNumeric: 'ใส่เฉพาะตัวเลข เช่น 12 หรือ 1.5',
+    },
+    rangeErrors: {
+      inclusive: (min, max) => `ใส่ตัวเลขตั้งแต่ ${min} ถึง ${max}`,
+      aboveMin: (min, max) => `ใส่ตัวเลขที่มากกว่า ${min} และไม่เกิน ${max}`,
+      integer: (min, max) => `ใส่จำนวนเต็มตั้งแต่ ${min} ถึง ${max}`,
     },
     tabs: { index: 'อากาศ', land: 'ที่ดิน', community: 'ชุมชน', stations: 'สถานี', profile: 'โปรไฟล์' },
   },

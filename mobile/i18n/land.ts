@@ -28,9 +28,6 @@ export const landMessages = defineMessages({
     radius: 'Radius',
     radiusRange: '10 to 50,000',
     centerMissing: 'Tap the map or use GPS to set the centre.',
-    rangeError: (min: string, max: string): string => `Enter a number from ${min} to ${max}.`,
-    aboveError: (min: string, max: string): string =>
-      `Enter a number above ${min} and up to ${max}.`,
     clear: 'Start over',
     clearTitle: 'Start over?',
     clearMessage: 'What you have entered in this tool is removed.',
@@ -76,8 +73,6 @@ export const landMessages = defineMessages({
     radius: 'รัศมี',
     radiusRange: '10 ถึง 50,000',
     centerMissing: 'แตะแผนที่หรือใช้ GPS เพื่อกำหนดจุดศูนย์กลาง',
-    rangeError: (min, max) => `ใส่ตัวเลขตั้งแต่ ${min} ถึง ${max}`,
-    aboveError: (min, max) => `ใส่ตัวเลขที่มากกว่า ${min} และไม่เกิน ${max}`,
     clear: 'เริ่มใหม่',
     clearTitle: 'เริ่มใหม่ไหม',
     clearMessage: 'ข้อมูลที่ใส่ไว้ในเครื่องมือนี้จะหายไป',

@@ -12,6 +12,11 @@ export function formatNumber(value: number | null, decimalCount = 0): string {
   return fraction ? `${groupedInteger}.${fraction}` : groupedInteger;
 }
 
+/** Formats up to three decimals, without trailing zeros. Undefined is "—". */
+export function formatDecimal(value: number | undefined): string {
+  return formatNumber(value ?? null, 3).replace(/\.?0+$/, '');
+}
+
 export function formatTemperature(tempC: number | null): string {
   return tempC === null ? MISSING_VALUE : `${formatNumber(tempC)}°`;
 }

@@ -30,10 +30,9 @@ export default function AlertRuleSheet(): ReactNode {
   const type = alertTypeSchema.parse(params.type);
   const messages = useMessages(alertMessages);
   const location = useRuleLocation(params.plotId);
-  const { editedRule, getFieldProps } = useRuleForm(
+  const { editedRule, thresholdField, windowField } = useRuleForm(
     getRuleSetting(useAlertRules().rules, params.plotId, type),
   );
-  const thresholdField = getFieldProps('threshold');
   const saveRule = useSaveRule();
   const save = useAction(async () => {
     if (editedRule) await saveRule({ ...editedRule, enabled: true });
@@ -55,15 +54,11 @@ export default function AlertRuleSheet(): ReactNode {
             options={ALERT_THRESHOLDS[type].presets
               .map(String)
               .map((value) => ({ value, label: value }))}
-            value={thresholdField.value}
+            value={thresholdField.input.text}
             onChange={thresholdField.onChangeText}
           />
           {type === 'tempChange' && (
-            <NumberField
-              {...getFieldProps('windowH')}
-              label={messages.window}
-              unit={messages.hours}
-            />
+            <NumberField {...windowField} label={messages.window} unit={messages.hours} />
           )}
           {editedRule && location && <RulePreview condition={editedRule} location={location} />}
           <Button

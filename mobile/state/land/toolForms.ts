@@ -13,7 +13,7 @@ import {
   type PondDimensions,
   type SurveyPoint,
 } from '@dinfa/core';
-import { readNumberInput, type NumberInput } from './numberInput';
+import { readNumberInput, readRequiredNumberInput, type NumberInput } from '../numberInput';
 import type { FillDraft, HaulageDraft, PondDraft, RadiusDraft, SurveyDraft } from './toolDrafts';
 
 export type HaulageFields = Record<keyof HaulageInputs, NumberInput>;
@@ -37,10 +37,9 @@ function createForm<FieldName extends string>(
 
 function readHaulageFields(draft: HaulageDraft): HaulageFields {
   const { shape } = haulageInputsSchema;
-  const capacity = readNumberInput(draft.truckCapacityM3, shape.truckCapacityM3.unwrap());
   return {
     // The schema's default would otherwise apply to an empty field, unseen.
-    truckCapacityM3: capacity.value === undefined ? { error: 'empty', ...capacity } : capacity,
+    truckCapacityM3: readRequiredNumberInput(draft.truckCapacityM3, shape.truckCapacityM3.unwrap()),
     allowancePct: readNumberInput(draft.allowancePct, shape.allowancePct.unwrap()),
     pricePerLoad: readNumberInput(draft.pricePerLoad, shape.pricePerLoad.unwrap()),
   };

@@ -8,12 +8,12 @@ import type { RadiusDraft } from '../../state/land/toolDrafts';
 import { readRadiusForm } from '../../state/land/toolForms';
 import { useSelectedLocation } from '../../state/location/useSelectedLocation';
 import { useVertexEditor } from '../../state/map/useVertexEditor';
+import { NumberField } from '../forms/NumberField';
 import { Column } from '../Layout';
 import { PinEditor } from '../map/PinEditor';
 import { AreaSummary } from '../plots/AreaSummary';
 import { DetailRow } from './DetailRow';
 import { ResultButton } from './ResultButton';
-import { ToolNumberField } from './ToolNumberField';
 import { useLandFormatter } from './useLandFormatter';
 
 export function RadiusEditor({ draft }: { draft: Draft<RadiusDraft> }): ReactNode {
@@ -29,7 +29,7 @@ export function RadiusEditor({ draft }: { draft: Draft<RadiusDraft> }): ReactNod
 
   return (
     <PinEditor editor={editor} radiusM={fields.radiusM.value}>
-      <ToolNumberField
+      <NumberField
         label={messages.radius}
         unit={units.m}
         hint={points.length === 0 ? messages.centerMissing : undefined}

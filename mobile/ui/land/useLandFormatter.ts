@@ -1,6 +1,6 @@
 import { M2_PER_RAI } from '@dinfa/core';
 import { useMessages } from '../../i18n/messages';
-import { formatNumber } from '../../i18n/numbers';
+import { formatDecimal, formatNumber } from '../../i18n/numbers';
 import { unitMessages } from '../../i18n/units';
 
 const M_PER_KM = 1000;
@@ -17,11 +17,6 @@ export interface LandFormatter {
   formatArea: (areaM2: number) => string;
   /** "289.7 m³" */
   formatVolume: (volumeM3: number) => string;
-}
-
-/** Formats up to three decimals, without trailing zeros. Undefined is "—". */
-export function formatDecimal(value: number | undefined): string {
-  return formatNumber(value ?? null, 3).replace(/\.?0+$/, '');
 }
 
 /** Prices have no currency symbol, because the user types them in any currency. */

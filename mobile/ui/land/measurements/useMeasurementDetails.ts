@@ -12,13 +12,13 @@ import {
 } from '@dinfa/core';
 import { landMessages } from '../../../i18n/land';
 import { useMessages } from '../../../i18n/messages';
-import { formatCoordinates, formatNumber } from '../../../i18n/numbers';
+import { formatCoordinates, formatDecimal, formatNumber } from '../../../i18n/numbers';
 import { soilMessages } from '../../../i18n/soil';
 import { surveyMessages } from '../../../i18n/survey';
 import { unitMessages } from '../../../i18n/units';
 import type { Detail } from '../DetailRow';
 import { COORDINATE_DECIMAL_COUNT } from '../survey/usePointDescriptions';
-import { formatDecimal, formatPrice, useLandFormatter } from '../useLandFormatter';
+import { formatPrice, useLandFormatter } from '../useLandFormatter';
 
 /** A value that is not a string marks a detail that does not apply. */
 type OptionalDetail = [label: string, value: string | false | null];

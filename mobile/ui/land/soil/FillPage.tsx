@@ -10,10 +10,10 @@ import { useFillDraft } from '../../../state/land/toolDrafts';
 import { readFillForm } from '../../../state/land/toolForms';
 import { Button } from '../../Button';
 import { Notice } from '../../feedback/Notice';
+import { NumberField } from '../../forms/NumberField';
 import { Column } from '../../Layout';
 import { SegmentedControl } from '../../SegmentedControl';
 import { Text } from '../../Text';
-import { ToolNumberField } from '../ToolNumberField';
 import { TOOL_ICONS } from '../ToolsCard';
 import { useLandFormatter } from '../useLandFormatter';
 import { SoilPage } from './SoilPage';
@@ -44,7 +44,7 @@ export function FillPage(): ReactNode {
 
   return (
     <SoilPage draft={draft} fields={fields} hasResult={volumeM3 !== null}>
-      <ToolNumberField
+      <NumberField
         label={land.area}
         hint={fields.areaM2.value === undefined ? undefined : formatArea(fields.areaM2.value)}
         accessory={unitControl}
@@ -57,14 +57,14 @@ export function FillPage(): ReactNode {
         label={messages.chooseArea}
         onPress={() => router.push('/sheets/fill-area')}
       />
-      <ToolNumberField
+      <NumberField
         label={messages.currentHeight}
         unit={units.m}
         isSigned
         input={fields.currentHeightM}
         onChangeText={(currentHeightM) => draft.updateDraft({ currentHeightM })}
       />
-      <ToolNumberField
+      <NumberField
         label={messages.targetHeight}
         unit={units.m}
         isSigned

@@ -6,9 +6,9 @@ import { unitMessages } from '../../../i18n/units';
 import { usePondDraft } from '../../../state/land/toolDrafts';
 import { readPondForm } from '../../../state/land/toolForms';
 import { FieldError } from '../../forms/FieldError';
+import { NumberField } from '../../forms/NumberField';
 import { Text } from '../../Text';
 import { ControlPair } from '../ControlPair';
-import { ToolNumberField } from '../ToolNumberField';
 import { useLandFormatter } from '../useLandFormatter';
 import { PondCrossSection } from './PondCrossSection';
 import { SoilPage } from './SoilPage';
@@ -33,13 +33,13 @@ export function PondPage(): ReactNode {
     <SoilPage draft={draft} fields={fields} hasResult={pond !== null}>
       <PondCrossSection dimensions={typedDimensions} pond={pond} />
       <ControlPair>
-        <ToolNumberField
+        <NumberField
           label={messages.topLength}
           unit={units.m}
           input={fields.lengthM}
           onChangeText={(lengthM) => draft.updateDraft({ lengthM })}
         />
-        <ToolNumberField
+        <NumberField
           label={messages.topWidth}
           unit={units.m}
           input={fields.widthM}
@@ -47,13 +47,13 @@ export function PondPage(): ReactNode {
         />
       </ControlPair>
       <ControlPair>
-        <ToolNumberField
+        <NumberField
           label={messages.depth}
           unit={units.m}
           input={fields.depthM}
           onChangeText={(depthM) => draft.updateDraft({ depthM })}
         />
-        <ToolNumberField
+        <NumberField
           label={messages.slope}
           input={fields.slopeRatio}
           onChangeText={(slopeRatio) => draft.updateDraft({ slopeRatio })}

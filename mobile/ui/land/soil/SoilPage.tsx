@@ -8,6 +8,7 @@ import type { Draft } from '../../../state/drafts/useDraft';
 import { useSoilToolDraft, type HaulageDraft } from '../../../state/land/toolDrafts';
 import type { HaulageFields } from '../../../state/land/toolForms';
 import { Card, CardHeader } from '../../Card';
+import { NumberField } from '../../forms/NumberField';
 import { Screen } from '../../screen/Screen';
 import { ScreenHeader } from '../../screen/ScreenHeader';
 import { SegmentedControl } from '../../SegmentedControl';
@@ -15,7 +16,6 @@ import { Text } from '../../Text';
 import { ClearDraftButton } from '../ClearDraftButton';
 import { ControlPair } from '../ControlPair';
 import { ResultButton } from '../ResultButton';
-import { ToolNumberField } from '../ToolNumberField';
 
 const SOIL_TOOLS = ['pond', 'fill'] as const;
 
@@ -52,13 +52,13 @@ export function SoilPage({ draft, fields, hasResult, children }: Props): ReactNo
       <Card>
         <CardHeader icon={TruckIcon} title={messages.trucks} />
         <ControlPair>
-          <ToolNumberField
+          <NumberField
             label={messages.truckCapacity}
             unit={units.m3}
             input={fields.truckCapacityM3}
             onChangeText={(truckCapacityM3) => draft.updateDraft({ truckCapacityM3 })}
           />
-          <ToolNumberField
+          <NumberField
             label={messages.allowances[tool]}
             unit="%"
             input={fields.allowancePct}
@@ -68,7 +68,7 @@ export function SoilPage({ draft, fields, hasResult, children }: Props): ReactNo
         <Text variant="caption" color="secondary">
           {messages.allowanceHints[tool]}
         </Text>
-        <ToolNumberField
+        <NumberField
           label={messages.pricePerLoad}
           placeholder={messages.optional}
           input={fields.pricePerLoad}

@@ -1,7 +1,7 @@
 import { calculateHaulage, type HaulageInputs } from '@dinfa/core';
 import type { ReactNode } from 'react';
 import { useMessages } from '../../../i18n/messages';
-import { formatNumber } from '../../../i18n/numbers';
+import { formatDecimal, formatNumber } from '../../../i18n/numbers';
 import { soilMessages } from '../../../i18n/soil';
 import { unitMessages } from '../../../i18n/units';
 import { createThemedStyles, radii, spacing } from '../../../theme';
@@ -9,7 +9,7 @@ import { Column, Row } from '../../Layout';
 import { Quantity } from '../../Quantity';
 import { Text } from '../../Text';
 import { DetailRow } from '../DetailRow';
-import { formatDecimal, formatPrice, useLandFormatter } from '../useLandFormatter';
+import { formatPrice, useLandFormatter } from '../useLandFormatter';
 
 interface Props {
   title: string;

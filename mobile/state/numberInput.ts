@@ -1,10 +1,11 @@
 import { parseTypedNumber, type TypedNumberError } from '@dinfa/core';
 import type { z } from 'zod';
 
-export interface NumberRange {
+interface NumberRange {
   min: number;
   max: number;
   isMinAllowed: boolean;
+  isInteger: boolean;
 }
 
 /** A text field that holds a number. An empty field has neither `value` nor `error`. */
@@ -25,5 +26,12 @@ export function readNumberInput(text: string, schema: z.ZodNumber, unitFactor = 
   const min = schema.minValue ?? -Infinity;
   const max = schema.maxValue ?? Infinity;
   const isMinAllowed = schema.safeParse(min).success;
-  return { text, error: { min: min / unitFactor, max: max / unitFactor, isMinAllowed } };
+  const isInteger = schema.format === 'safeint';
+  return { text, error: { min: min / unitFactor, max: max / unitFactor, isMinAllowed, isInteger } };
+}
+
+/** Like `readNumberInput`, but an empty field is an error. */
+export function readRequiredNumberInput(text: string, schema: z.ZodNumber): NumberInput {
+  const input = readNumberInput(text, schema);
+  return input.value === undefined ? { error: 'empty', ...input } : input;
 }
