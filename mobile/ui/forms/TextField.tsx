@@ -1,6 +1,7 @@
-import type { ReactNode, Ref } from 'react';
+import { use, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import {
+  ColorSchemeContext,
   createThemedStyles,
   MIN_TOUCH_SIZE,
   radii,
@@ -32,18 +33,36 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <Column gap="xs">
       <Text variant="label" color="heading" aria-hidden>
         {label}
       </Text>
       <Row gap="sm">
-        <Row gap="xs" isFlexible style={[styles.frame, error !== undefined && styles.invalidFrame]}>
+        <Row
+          gap="xs"
+          isFlexible
+          style={[
+            styles.frame,
+            isFocused && styles.focusedFrame,
+            error !== undefined && styles.invalidFrame,
+          ]}
+        >
           <TextInput
             aria-label={unit ? `${label} (${unit})` : label}
             accessibilityHint={error ?? hint}
             placeholderTextColor={colors.secondary}
+            keyboardAppearance={use(ColorSchemeContext)}
             {...inputProps}
+            onFocus={(event) => {
+              setIsFocused(true);
+              inputProps.onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setIsFocused(false);
+              inputProps.onBlur?.(event);
+            }}
             style={[styles.input, inputProps.multiline && styles.multilineInput]}
           />
           {unit !== undefined && (
@@ -72,11 +91,20 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.input,
     backgroundColor: colors.inset,
   },
-  invalidFrame: { borderColor: colors.error },
+  // An outline thickens the border without moving the text.
+  focusedFrame: {
+    borderColor: colors.link,
+    outlineColor: colors.link,
+    outlineStyle: 'solid',
+    outlineWidth: 1.5,
+  },
+  invalidFrame: { borderColor: colors.error, outlineColor: colors.error },
   // A line height shifts the text of a single-line input on iOS, so only the font is taken.
   input: {
     flex: 1,
     minWidth: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: spacing.sm,
     color: colors.heading,
