@@ -11,3 +11,5 @@ export const shadows = {
 export const mapStrokeWidths = { casing: 6, shape: 3 } as const;
 
 export const MIN_TOUCH_SIZE = 48;
+
+export const HEADER_HEIGHT = 68;

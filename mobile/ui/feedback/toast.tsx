@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { createThemedStyles, radii, shadows, spacing } from '../../theme';
+import { createThemedStyles, HEADER_HEIGHT, radii, shadows, spacing } from '../../theme';
 import { Text } from '../Text';
 
 const VISIBILITY_MS = 6000;
@@ -24,8 +24,9 @@ function ToastMessage({ message }: { message: string | undefined }): ReactNode {
 
 const toastConfig: ToastConfig = { message: ({ text1 }) => <ToastMessage message={text1} /> };
 
+/** Toasts appear below the header, because Android's keyboard would cover one at the bottom. */
 export function ToastHost(): ReactNode {
-  const topOffset = useSafeAreaInsets().top + spacing.sm;
+  const topOffset = useSafeAreaInsets().top + HEADER_HEIGHT;
   return (
     <Toast
       config={toastConfig}
@@ -38,6 +39,7 @@ export function ToastHost(): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   toast: {
+    alignSelf: 'stretch',
     marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

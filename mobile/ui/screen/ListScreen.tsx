@@ -1,7 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
+import { Column } from '../Layout';
 import { ScreenFrame, useContentStyle, type ScreenFrameProps } from './Screen';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -11,6 +12,7 @@ const CONTENT_POSITION = { disabled: true };
 interface Props<Item>
   extends Omit<FlashListProps<Item>, 'onRefresh'>, Omit<ScreenFrameProps, 'children'> {
   ref?: Ref<FlashListRef<Item>>;
+  ListHeaderComponent?: ReactElement;
   onRefresh?: () => Promise<unknown>;
 }
 
@@ -23,6 +25,7 @@ export function ListScreen<Item extends { id: string }>({
   header,
   footer,
   onRefresh,
+  ListHeaderComponent,
   ...listProps
 }: Props<Item>): ReactNode {
   return (
@@ -31,7 +34,13 @@ export function ListScreen<Item extends { id: string }>({
         contentContainerStyle={useContentStyle()}
         keyExtractor={(item) => item.id}
         ItemSeparatorComponent={CardGap}
-        ListHeaderComponentStyle={styles.listHeader}
+        ListHeaderComponent={
+          <Column gap="cardGap">
+            {ListHeaderComponent}
+            {/* Adds a gap only below a header that has content. */}
+            <View />
+          </Column>
+        }
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={CONTENT_POSITION}
         refreshControl={useRefreshControl(onRefresh)}
@@ -43,5 +52,4 @@ export function ListScreen<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   cardGap: { height: spacing.cardGap },
-  listHeader: { gap: spacing.cardGap, paddingBottom: spacing.sm },
 });

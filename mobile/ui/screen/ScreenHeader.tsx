@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { commonMessages } from '../../i18n/common';
 import { useMessages } from '../../i18n/messages';
-import { spacing } from '../../theme';
+import { HEADER_HEIGHT, spacing } from '../../theme';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
@@ -47,6 +47,6 @@ export function ScreenHeader({ title, isTab, children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: 68, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  bar: { minHeight: HEADER_HEIGHT, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   title: { paddingLeft: spacing.xs },
 });
