@@ -24,12 +24,16 @@ beforeEach(() => {
 /** Touches the slider at the first frame index and drags it through the others. */
 function dragSlider(...frameIndexes: number[]) {
   // Without its 22 dp thumb, this slider has 10 dp per frame.
-  fireEvent(screen.getByRole('slider'), 'layout', { nativeEvent: { layout: { width: 202 } } });
+  fireEvent(screen.getByRole('adjustable'), 'layout', { nativeEvent: { layout: { width: 202 } } });
   frameIndexes.forEach((frameIndex, stepIndex) => {
     const locationX = 11 + 10 * frameIndex;
-    fireEvent(screen.getByRole('slider'), stepIndex === 0 ? 'responderGrant' : 'responderMove', {
-      nativeEvent: { locationX, pageX: 70 + locationX },
-    });
+    fireEvent(
+      screen.getByRole('adjustable'),
+      stepIndex === 0 ? 'responderGrant' : 'responderMove',
+      {
+        nativeEvent: { locationX, pageX: 70 + locationX },
+      },
+    );
   });
 }
 
@@ -64,11 +68,11 @@ describe('with frames', () => {
   });
 
   it('steps with a screen reader', () => {
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'decrement' },
     });
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '09:10' });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '09:10' });
   });
 
   it.each([
@@ -79,7 +83,7 @@ describe('with frames', () => {
 
     await advanceTime(11 * MINUTE_MS);
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: expectedTime });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: expectedTime });
   });
 
   it('loads only the visible frame after the map moves', () => {

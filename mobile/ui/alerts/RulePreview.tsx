@@ -6,6 +6,7 @@ import { useForecast } from '../../state/forecast/useForecast';
 import type { ForecastLocation } from '../../state/location/useSelectedLocation';
 import { useNow } from '../../state/useNow';
 import { createThemedStyles, radii, spacing } from '../../theme';
+import { useAnnouncement } from '../feedback/useAnnouncement';
 import { Column } from '../Layout';
 import { Text } from '../Text';
 import { useAlertWording } from './useAlertWording';
@@ -24,10 +25,12 @@ export function RulePreview({ condition, location }: Props): ReactNode {
   const hours = getUpcomingHours(forecast?.hours ?? [], useNow());
   const match = findAlertMatch(condition, hours);
   const noMatchText = hours.length > 0 ? messages.wouldNotTrigger : messages.previewUnavailable;
+  const conclusion = match ? messages.wouldTrigger : noMatchText;
+  useAnnouncement(conclusion);
   return (
-    <Column accessible aria-live="polite" style={styles.preview}>
+    <Column accessible style={styles.preview}>
       <Text variant="label" color="heading">
-        {match ? messages.wouldTrigger : noMatchText}
+        {conclusion}
       </Text>
       {match && (
         <Text variant="caption">

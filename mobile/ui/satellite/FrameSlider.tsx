@@ -36,7 +36,8 @@ export function FrameSlider({ label, valueText, index, maxIndex, onChange }: Pro
   return (
     <View
       accessible
-      role="slider"
+      // iOS ignores role="slider", and VoiceOver then offers no swipe to adjust.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={maxIndex}

@@ -32,7 +32,12 @@ export function ScreenFrame({ header, footer, children }: ScreenFrameProps): Rea
   const insets = useSafeAreaInsets();
   return (
     // Android draws edge to edge, so it needs the keyboard padding just as iOS does.
-    <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, so the footer's padding for it would be wasted height.
+      keyboardVerticalOffset={footer ? -insets.bottom : 0}
+      style={[styles.frame, { paddingTop: insets.top }]}
+    >
       {header}
       {children}
       {Boolean(footer) && (

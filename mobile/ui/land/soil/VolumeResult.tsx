@@ -5,6 +5,7 @@ import { formatDecimal, formatNumber } from '../../../i18n/numbers';
 import { soilMessages } from '../../../i18n/soil';
 import { unitMessages } from '../../../i18n/units';
 import { createThemedStyles, radii, spacing } from '../../../theme';
+import { useAnnouncement } from '../../feedback/useAnnouncement';
 import { Column, Row } from '../../Layout';
 import { Quantity } from '../../Quantity';
 import { Text } from '../../Text';
@@ -22,8 +23,9 @@ export function VolumeResult({ title, volumeM3, inputs }: Props): ReactNode {
   const units = useMessages(unitMessages);
   const { formatVolume } = useLandFormatter();
   const { hauledVolumeM3, loadCount, totalPrice } = calculateHaulage(volumeM3, inputs);
+  useAnnouncement(`${title} ${formatVolume(volumeM3)}`);
   return (
-    <Column gap="xs" aria-live="polite" style={useStyles().result}>
+    <Column gap="xs" style={useStyles().result}>
       <Text variant="label" color="secondary" role="heading">
         {title}
       </Text>
