@@ -13,7 +13,7 @@ export default function NotFoundScreen(): ReactNode {
   return (
     <Screen header={<ScreenHeader title={messages.appName} />}>
       <StateMessage icon={WarningCircleIcon} title={messages.pageNotFound}>
-        <Button label={messages.goHome} onPress={() => router.replace('/')} />
+        <Button label={messages.goHome} onPress={() => router.dismissTo('/')} />
       </StateMessage>
     </Screen>
   );

@@ -1,10 +1,15 @@
-import { ALERT_THRESHOLDS, alertTypeSchema, CURRENT_LOCATION_ID } from '@dinfa/core';
+import { ALERT_THRESHOLDS, alertRuleSchema, CURRENT_LOCATION_ID } from '@dinfa/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { alertMessages } from '../../i18n/alerts';
 import { useMessages } from '../../i18n/messages';
-import { getRuleSetting, useAlertRules, useSaveRule } from '../../state/alerts/useAlertRules';
+import {
+  getRuleSetting,
+  useAlertRules,
+  useSaveRule,
+  type RuleSetting,
+} from '../../state/alerts/useAlertRules';
 import { useCurrentPosition } from '../../state/location/useCurrentPosition';
 import { toPlotLocation, type ForecastLocation } from '../../state/location/useSelectedLocation';
 import { usePlots } from '../../state/plots/usePlots';
@@ -14,9 +19,12 @@ import { Button } from '../../ui/Button';
 import { CardSection } from '../../ui/Card';
 import { useAction } from '../../ui/feedback/useAction';
 import { NumberField } from '../../ui/forms/NumberField';
+import { DismissTo } from '../../ui/screen/DismissTo';
 import { navigateBack } from '../../ui/screen/ScreenHeader';
 import { Sheet } from '../../ui/screen/Sheet';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+
+const paramsSchema = alertRuleSchema.pick({ plotId: true, type: true });
 
 function useRuleLocation(plotId: string): ForecastLocation | null {
   const plot = usePlots().plots.find(({ id }) => id === plotId);
@@ -25,14 +33,11 @@ function useRuleLocation(plotId: string): ForecastLocation | null {
   return plotId === CURRENT_LOCATION_ID && point ? { kind: 'current', point } : null;
 }
 
-export default function AlertRuleSheet(): ReactNode {
-  const params = useLocalSearchParams<{ plotId: string; type: string }>();
-  const type = alertTypeSchema.parse(params.type);
+function RuleSheet({ rule }: { rule: RuleSetting }): ReactNode {
+  const { plotId, type } = rule;
   const messages = useMessages(alertMessages);
-  const location = useRuleLocation(params.plotId);
-  const { editedRule, thresholdField, windowField } = useRuleForm(
-    getRuleSetting(useAlertRules().rules, params.plotId, type),
-  );
+  const location = useRuleLocation(plotId);
+  const { editedRule, thresholdField, windowField } = useRuleForm(rule);
   const saveRule = useSaveRule();
   const save = useAction(async () => {
     if (editedRule) await saveRule({ ...editedRule, enabled: true });
@@ -71,4 +76,12 @@ export default function AlertRuleSheet(): ReactNode {
       </ScrollView>
     </Sheet>
   );
+}
+
+export default function AlertRuleSheet(): ReactNode {
+  const params = paramsSchema.safeParse(useLocalSearchParams()).data;
+  const { rules, query } = useAlertRules();
+  // The Alerts screen has the states for a guest and for rules that have not loaded.
+  if (!params || !query.data) return <DismissTo path="/alerts" />;
+  return <RuleSheet rule={getRuleSetting(rules, params.plotId, params.type)} />;
 }

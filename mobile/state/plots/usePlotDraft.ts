@@ -1,4 +1,4 @@
-import { plotShapeSchema } from '@dinfa/core';
+import { idSchema, plotShapeSchema } from '@dinfa/core';
 import { useMemo } from 'react';
 import { z } from 'zod';
 import { useDraft, type Draft } from '../drafts/useDraft';
@@ -15,6 +15,8 @@ const EMPTY_DRAFT: PlotDraftValue = { kind: 'polygon', points: [], name: '', cro
 export interface PlotDraft extends Draft<PlotDraftValue> {
   /** The plot that the draft edits, or undefined for a new plot. */
   plot: ListedPlot | undefined;
+  /** True when the plot to edit is deleted, has not loaded or belongs to a signed-out user. */
+  isPlotMissing: boolean;
   savePlot: () => Promise<void>;
   deletePlot: () => Promise<void>;
 }
@@ -45,5 +47,6 @@ export function usePlotDraft(draftId: string): PlotDraft {
     draft.discardDraft();
   };
 
-  return { ...draft, plot, savePlot, deletePlot };
+  const isPlotMissing = !plot && idSchema.safeParse(draftId).success;
+  return { ...draft, plot, isPlotMissing, savePlot, deletePlot };
 }

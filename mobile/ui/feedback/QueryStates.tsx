@@ -3,12 +3,17 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
 import type { ReactNode } from 'react';
+import { hasErrorCode, isRejection } from '../../api/errors';
+import { accountMessages } from '../../i18n/accounts';
 import { commonMessages } from '../../i18n/common';
 import { useDateFormatter } from '../../i18n/dates';
+import { errorMessages } from '../../i18n/errors';
 import { useMessages } from '../../i18n/messages';
 import { useIsOffline } from '../../state/queries/useIsOffline';
 import { useNow } from '../../state/useNow';
+import { SignInPrompt } from '../accounts/SignInPrompt';
 import { Button } from '../Button';
+import { navigateBack } from '../screen/ScreenHeader';
 import { Notice } from './Notice';
 import { Skeleton } from './Skeleton';
 import { StateMessage } from './StateMessage';
@@ -23,12 +28,23 @@ interface QueryFallbackProps {
   failure?: { title: string; message?: string };
 }
 
-/** Stands in for a query without data: a skeleton while it loads, then its failure with a retry. */
+/** Stands in for a query without data: a skeleton while it loads, then its failure with a next step. */
 export function QueryFallback({ query, skeletonHeights, failure }: QueryFallbackProps): ReactNode {
   const messages = useMessages(commonMessages);
+  const errors = useMessages(errorMessages);
+  const { guestTitle, signInReason } = useMessages(accountMessages);
   const describeError = useDescribeError();
   const isOffline = useIsOffline(query.error);
   if (!query.error) return <Skeleton cardHeights={skeletonHeights} />;
+  if (hasErrorCode(query.error, 'unauthorized'))
+    return <SignInPrompt title={guestTitle} message={signInReason} />;
+  if (isRejection(query.error)) {
+    return (
+      <StateMessage icon={WarningCircleIcon} title={errors.not_found}>
+        <Button label={messages.back} onPress={navigateBack} />
+      </StateMessage>
+    );
+  }
   return (
     <StateMessage
       icon={isOffline ? WifiSlashIcon : WarningCircleIcon}

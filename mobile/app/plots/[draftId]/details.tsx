@@ -1,7 +1,13 @@
-import { calculatePlotArea, getPlotOutline, plotDetailsSchema } from '@dinfa/core';
+import {
+  calculatePlotArea,
+  getPlotOutline,
+  plotDetailsSchema,
+  validatePolygon,
+  type PlotShape,
+} from '@dinfa/core';
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useMessages } from '../../../i18n/messages';
 import { formatCoordinates } from '../../../i18n/numbers';
@@ -16,17 +22,24 @@ import { FormField } from '../../../ui/forms/FormField';
 import { Column, Row } from '../../../ui/Layout';
 import { AreaSummary } from '../../../ui/plots/AreaSummary';
 import { OutlineThumbnail } from '../../../ui/plots/OutlineThumbnail';
+import { DismissTo } from '../../../ui/screen/DismissTo';
 import { Screen } from '../../../ui/screen/Screen';
 import { ScreenHeader } from '../../../ui/screen/ScreenHeader';
 import { Text } from '../../../ui/Text';
+
+function isShapeComplete({ kind, points }: PlotShape): boolean {
+  return kind === 'polygon' ? validatePolygon(points).error === null : points.length === 1;
+}
 
 export default function PlotDetailsScreen(): ReactNode {
   const { draftId } = useLocalSearchParams<{ draftId: string }>();
   const messages = useMessages(plotMessages);
   const isSignedIn = useUserId() !== null;
   const openSignIn = useOpenSignIn();
-  const { value: plot, updateDraft, savePlot } = usePlotDraft(draftId);
+  const { value: plot, isPlotMissing, updateDraft, savePlot } = usePlotDraft(draftId);
   const [firstPoint] = plot.points;
+  // Checked only on opening, because saving empties the draft while the screen closes.
+  const [hasShape] = useState(() => isShapeComplete(plot));
   const { control, handleSubmit } = useForm({
     resolver: standardSchemaResolver(plotDetailsSchema),
     defaultValues: { name: plot.name, cropNote: plot.cropNote },
@@ -38,6 +51,9 @@ export default function PlotDetailsScreen(): ReactNode {
     router.push('/plots');
   });
   const submitForm = handleSubmit(() => (isSignedIn ? save.startAction() : openSignIn()));
+
+  if (isPlotMissing) return <DismissTo path="/plots" />;
+  if (!hasShape) return <DismissTo path={`/plots/${draftId}`} />;
 
   return (
     <Screen

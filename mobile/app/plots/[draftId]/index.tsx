@@ -9,8 +9,9 @@ import { usePlotDraft } from '../../../state/plots/usePlotDraft';
 import { useAction } from '../../../ui/feedback/useAction';
 import { IconButton } from '../../../ui/IconButton';
 import { PlotShapeEditor } from '../../../ui/plots/PlotShapeEditor';
+import { DismissTo } from '../../../ui/screen/DismissTo';
 import { ScreenFrame } from '../../../ui/screen/Screen';
-import { navigateBack, ScreenHeader } from '../../../ui/screen/ScreenHeader';
+import { ScreenHeader } from '../../../ui/screen/ScreenHeader';
 
 export default function PlotShapeScreen(): ReactNode {
   const { draftId } = useLocalSearchParams<{ draftId: string }>();
@@ -24,11 +25,13 @@ export default function PlotShapeScreen(): ReactNode {
     message: messages.discardMessage,
     confirmLabel: common.discard,
   });
-  const deleteAction = useAction(() => draft.deletePlot().then(navigateBack), {
+  const deleteAction = useAction(draft.deletePlot, {
     title: messages.deleteTitle(title),
     message: messages.deleteMessage,
     confirmLabel: common.delete,
   });
+
+  if (draft.isPlotMissing) return <DismissTo path="/plots" />;
 
   return (
     <ScreenFrame
