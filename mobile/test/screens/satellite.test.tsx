@@ -153,7 +153,7 @@ it('retries after "Imagery unavailable"', async () => {
   phone.backend.failures.listSatelliteFrames = undefined;
   await pressControl('Try again');
 
-  expect(await screen.findByRole('slider')).toBeOnTheScreen();
+  expect(await screen.findByRole('adjustable')).toBeOnTheScreen();
 });
 
 it('says when no satellite covers the location', async () => {

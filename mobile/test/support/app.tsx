@@ -6,6 +6,7 @@ import { ServicesProvider } from '../../state/ServicesProvider';
 import type { Device } from './phone';
 
 const SETTLE_STEP_COUNT = 5;
+const SCROLL_DURATION_MS = 200;
 
 /** Advances the fake timers, and lets the app finish the work that they start. */
 export async function advanceTime(durationMs = 0) {
@@ -67,5 +68,5 @@ export async function scrollList(offsetY: number) {
   fireEvent.scroll(screen.UNSAFE_getAllByType(ScrollView).at(-1), {
     nativeEvent: { contentOffset: { x: 0, y: offsetY } },
   });
-  await advanceTime();
+  await advanceTime(SCROLL_DURATION_MS);
 }
