@@ -8,6 +8,7 @@ const SETTLE_DELAY_MS = 600;
 /** Evaluates to the largest height that any scroll view hides. */
 const HIDDEN_HEIGHT_SCRIPT = `Math.max(0, ...[...document.querySelectorAll('div')]
   .filter((element) => getComputedStyle(element).overflowY === 'auto')
+  .filter((element) => !element.closest('[aria-hidden=true]'))
   .map((element) => element.scrollHeight - element.clientHeight))`;
 
 interface SceneOptions {

@@ -30,7 +30,7 @@ export function SegmentedControl<Value>({
             onPress={() => !isSelected && onChange(option.value)}
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
-            <Text variant="label" color={isSelected ? 'link' : 'secondary'} isCentered>
+            <Text variant="label" color={isSelected ? 'link' : 'secondary'} isCentered isCompact>
               {option.label}
             </Text>
           </Touchable>

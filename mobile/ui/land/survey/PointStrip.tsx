@@ -1,11 +1,15 @@
 import type { SurveyPoint } from '@dinfa/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useMessages } from '../../../i18n/messages';
 import { surveyMessages } from '../../../i18n/survey';
 import { createThemedStyles, radii, spacing } from '../../../theme';
 import { Touchable } from '../../Touchable';
 import { PointSummary } from './PointSummary';
+
+/** FlashList scrolls to a new cell by the mean width, so every text must fit the same width. */
+const CELL_WIDTH = 244;
 
 interface Props {
   points: readonly SurveyPoint[];
@@ -21,6 +25,7 @@ export const PointStrip = memo(function PointStrip({
 }: Props): ReactNode {
   const styles = useStyles();
   const messages = useMessages(surveyMessages);
+  const minWidth = CELL_WIDTH * useWindowDimensions().fontScale;
   const listRef = useRef<FlashListRef<SurveyPoint>>(null);
   const visibleIndex = selectedIndex ?? points.length - 1;
 
@@ -41,7 +46,7 @@ export const PointStrip = memo(function PointStrip({
         <Touchable
           aria-selected={index === selectedIndex}
           onPress={() => onSelect(index === selectedIndex ? null : index)}
-          style={[styles.cell, index === selectedIndex && styles.selectedCell]}
+          style={[styles.cell, { minWidth }, index === selectedIndex && styles.selectedCell]}
         >
           <PointSummary points={points} index={index} />
         </Touchable>
@@ -52,8 +57,6 @@ export const PointStrip = memo(function PointStrip({
 
 const useStyles = createThemedStyles((colors) => ({
   cell: {
-    // FlashList scrolls to a new cell by the mean width, so the widths should be equal.
-    minWidth: 244,
     marginRight: spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radii.cell,
