@@ -11,10 +11,8 @@ export const locationMessages = defineMessages({
     pickOnMap: 'Pick a point on the map',
     useMyLocation: 'Use my location',
     showForecastHere: 'Show the forecast here',
-    permissionTitle: 'Location is turned off',
     failures: {
       denied: 'Dinfa needs your permission to use your location.',
-      blocked: 'Allow location for Dinfa in your phone settings.',
       unavailable: 'No position yet. Turn location on and move under open sky.',
     },
   },
@@ -28,10 +26,8 @@ export const locationMessages = defineMessages({
     pickOnMap: 'เลือกจุดบนแผนที่',
     useMyLocation: 'ใช้ตำแหน่งของฉัน',
     showForecastHere: 'ดูพยากรณ์ตรงนี้',
-    permissionTitle: 'ยังไม่ได้เปิดตำแหน่ง',
     failures: {
       denied: 'ดินฟ้าต้องได้รับอนุญาตก่อนจึงใช้ตำแหน่งของคุณได้',
-      blocked: 'อนุญาตให้ดินฟ้าใช้ตำแหน่งในการตั้งค่าของมือถือ',
       unavailable: 'ยังหาตำแหน่งไม่ได้ เปิด GPS แล้วออกไปที่โล่ง',
     },
   },

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { BellSlashIcon } from 'phosphor-react-native/src/icons/BellSlash';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 import { alertMessages } from '../../i18n/alerts';
 import { useMessages } from '../../i18n/messages';
 import { useAlertDelivery } from '../../state/alerts/useAlertDelivery';
@@ -10,6 +9,7 @@ import { useNotificationPermission } from '../../state/alerts/useNotificationPer
 import { Button } from '../Button';
 import { Notice } from '../feedback/Notice';
 import { useAction } from '../feedback/useAction';
+import { useOfferSettings } from '../feedback/useOfferSettings';
 import { SegmentedControl } from '../SegmentedControl';
 
 const VIEWS = ['history', 'rules'] as const;
@@ -25,9 +25,8 @@ function DeliveryNotice(): ReactNode {
   const delivery = useAlertDelivery();
   const hasEnabledRule = useAlertRules().rules.some((rule) => rule.enabled);
   const { permission = 'granted', requestPermission } = useNotificationPermission();
-  const enable = useAction(() =>
-    permission === 'blocked' ? Linking.openSettings() : requestPermission(),
-  );
+  const offerSettings = useOfferSettings('notifications');
+  const enable = useAction(permission === 'blocked' ? offerSettings : requestPermission);
 
   if (delivery?.isPushAvailable === false)
     return <Notice icon={BellSlashIcon} message={messages.pushUnavailable} />;
