@@ -1,5 +1,4 @@
 import {
-  MAX_COMMAND_DURATION_MINUTES,
   MAX_DEVICE_COUNT,
   MAX_DEVICE_NAME_LENGTH,
   ON_COMMAND_LIFETIME_MINUTES,
@@ -42,7 +41,6 @@ export const deviceMessages = defineMessages({
     duration: 'Run for',
     commonDurations: 'Common durations',
     minutes: 'min',
-    durationError: `Enter 1 to ${MAX_COMMAND_DURATION_MINUTES} minutes.`,
     turnOn: 'Turn on',
     turnOff: 'Turn off',
     onUntil: (time: string): string => `On until ${time}`,
@@ -94,7 +92,6 @@ export const deviceMessages = defineMessages({
     duration: 'เปิดนาน',
     commonDurations: 'ระยะเวลาที่ใช้บ่อย',
     minutes: 'นาที',
-    durationError: `ใส่ 1 ถึง ${MAX_COMMAND_DURATION_MINUTES} นาที`,
     turnOn: 'สั่งเปิด',
     turnOff: 'สั่งปิด',
     onUntil: (time) => `เปิดอยู่ถึง ${time}`,

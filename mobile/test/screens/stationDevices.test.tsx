@@ -72,8 +72,8 @@ describe('commands', () => {
 
   it.each([
     ['', 'Enter a number.'],
-    ['0', 'Enter 1 to 1440 minutes.'],
-    ['1441', 'Enter 1 to 1440 minutes.'],
+    ['0', 'Enter a number from 1 to 1,440.'],
+    ['1441', 'Enter a number from 1 to 1,440.'],
     ['1,5', 'Use a point for decimals, such as 1.5.'],
   ])('refuses the duration "%s"', async (text, message) => {
     const { device } = await openDevice();

@@ -1,14 +1,16 @@
-import { MAX_COMMAND_DURATION_MINUTES, parseTypedNumber, type ExternalDevice } from '@dinfa/core';
+import { MAX_COMMAND_DURATION_MINUTES, type ExternalDevice } from '@dinfa/core';
 import { PowerIcon } from 'phosphor-react-native/src/icons/Power';
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { commonMessages } from '../../../i18n/common';
+import { z } from 'zod';
 import { deviceMessages } from '../../../i18n/devices';
 import { useMessages } from '../../../i18n/messages';
+import { readRequiredNumberInput } from '../../../state/numberInput';
 import { useStationWrites } from '../../../state/stations/useStationWrites';
 import { Button } from '../../Button';
 import { Card, CardHeader } from '../../Card';
 import { useAction } from '../../feedback/useAction';
+import { useAnnouncement } from '../../feedback/useAnnouncement';
 import { NumberField } from '../../forms/NumberField';
 import { Column, Row } from '../../Layout';
 import { SegmentedControl } from '../../SegmentedControl';
@@ -16,52 +18,42 @@ import { Text } from '../../Text';
 import { useSwitchStatus } from './useSwitchStatus';
 
 const COMMON_MINUTES = ['15', '30', '60'] as const;
+const minutesSchema = z.number().min(1).max(MAX_COMMAND_DURATION_MINUTES);
 
 export function ControlCard({ device }: { device: ExternalDevice }): ReactNode {
-  const common = useMessages(commonMessages);
   const messages = useMessages(deviceMessages);
   const { sendCommand } = useStationWrites();
   const status = useSwitchStatus(device);
   const [minutesText, setMinutesText] = useState<string>(COMMON_MINUTES[0]);
-  const [durationError, setDurationError] = useState<string>();
+  const minutes = readRequiredNumberInput(minutesText, minutesSchema);
+  useAnnouncement(status.label);
 
   const turnOn = useAction((durationS: number) => sendCommand(device, { action: 'on', durationS }));
   const turnOff = useAction(() => sendCommand(device, { action: 'off' }));
 
-  const changeMinutes = (text: string): void => {
-    setMinutesText(text);
-    setDurationError(undefined);
-  };
   const submitDuration = (): void => {
-    const minutes = parseTypedNumber(minutesText);
-    if ('error' in minutes) {
-      setDurationError(common.numberErrors[minutes.error]);
-    } else if (minutes.value < 1 || minutes.value > MAX_COMMAND_DURATION_MINUTES) {
-      setDurationError(messages.durationError);
-    } else {
-      Keyboard.dismiss();
-      turnOn.startAction(Math.round(minutes.value * 60));
-    }
+    if (minutes.value === undefined) return;
+    Keyboard.dismiss();
+    turnOn.startAction(Math.round(minutes.value * 60));
   };
 
   return (
     <Card>
       <CardHeader icon={PowerIcon} title={messages.control} />
-      <Text variant="title" color={status.color} aria-live="polite">
+      <Text variant="title" color={status.color}>
         {status.label}
       </Text>
       <NumberField
         label={messages.duration}
         unit={messages.minutes}
-        value={minutesText}
-        error={durationError}
-        onChangeText={changeMinutes}
+        input={minutes}
+        onChangeText={setMinutesText}
       />
       <SegmentedControl
         label={messages.commonDurations}
         options={COMMON_MINUTES.map((value) => ({ value, label: `${value} ${messages.minutes}` }))}
         value={minutesText}
-        onChange={changeMinutes}
+        onChange={setMinutesText}
       />
       <Row gap="sm">
         <Column isFlexible>
