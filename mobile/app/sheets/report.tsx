@@ -13,6 +13,7 @@ import { REPORT_CATEGORIES, useReportDraft } from '../../state/community/useRepo
 import { Button } from '../../ui/Button';
 import { CardSection } from '../../ui/Card';
 import { useAction } from '../../ui/feedback/useAction';
+import { useAnnouncement } from '../../ui/feedback/useAnnouncement';
 import { TextField } from '../../ui/forms/TextField';
 import { navigateBack } from '../../ui/screen/ScreenHeader';
 import { Sheet } from '../../ui/screen/Sheet';
@@ -69,13 +70,12 @@ export default function ReportSheet(): ReactNode {
   const target = useLocalSearchParams<ReportTarget>();
   const messages = useMessages(moderationMessages);
   const [isSent, setIsSent] = useState(false);
+  useAnnouncement(isSent ? messages.reportSaved : null);
   return (
     <Sheet title={messages.report[target.targetType]}>
       {isSent ? (
         <CardSection>
-          <Text role="alert" aria-live="polite">
-            {messages.reportSaved}
-          </Text>
+          <Text role="alert">{messages.reportSaved}</Text>
           <Button label={messages.done} onPress={navigateBack} />
         </CardSection>
       ) : (

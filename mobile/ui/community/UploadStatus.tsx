@@ -33,7 +33,7 @@ export function UploadStatus({ upload }: { upload: PostUpload }): ReactNode {
       ? messages.sendingPhoto(upload.uploadedPhotoCount + 1, photoCount)
       : messages.sendingPost;
   return (
-    <Text variant="label" color="secondary" aria-live="polite">
+    <Text variant="label" color="secondary">
       {isOffline ? messages.waitingForSignal : progress}
     </Text>
   );

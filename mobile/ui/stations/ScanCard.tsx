@@ -11,6 +11,7 @@ import { mapColors, radii } from '../../theme';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { useAction } from '../feedback/useAction';
+import { useAnnouncement } from '../feedback/useAnnouncement';
 import { FieldError } from '../forms/FieldError';
 import { Text } from '../Text';
 
@@ -25,6 +26,7 @@ export function ScanCard({ onScan }: { onScan: (pairing: StationPairing) => void
   const messages = useMessages(stationMessages);
   const isFocused = useIsFocused();
   const [{ step, failure }, setState] = useState<ScanState>({ step: 'idle' });
+  useAnnouncement(step === 'scanned' ? messages.scanned : null);
   const failureText = <FieldError message={failure && messages.scanFailures[failure]} />;
 
   const openCamera = useAction(async () => {
@@ -75,7 +77,7 @@ export function ScanCard({ onScan }: { onScan: (pairing: StationPairing) => void
       {failure ? (
         failureText
       ) : (
-        <Text color={step === 'scanned' ? 'good' : 'secondary'} aria-live="polite">
+        <Text color={step === 'scanned' ? 'good' : 'secondary'}>
           {step === 'scanned' ? messages.scanned : messages.scanHint}
         </Text>
       )}

@@ -62,7 +62,7 @@ export function ReadingChart({ history, bucketMs, quantity }: Props): ReactNode 
       </Text>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={messages.chartLabel(quantity.name)}
         aria-valuetext={`${headline}, ${caption}`}
         accessibilityActions={STEP_ACTIONS}
