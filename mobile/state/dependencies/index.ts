@@ -17,6 +17,8 @@ export interface Confirmation {
   message: string;
   confirmLabel: string;
   cancelLabel: string;
+  /** True by default. iOS shows a destructive button in red. */
+  isDestructive?: boolean;
 }
 
 export interface CrashReporter {
@@ -44,6 +46,6 @@ export interface AppDependencies {
   createId: () => string;
   /** Calls `listener` with the current state and on each change. Returns the unsubscriber. */
   subscribeToConnectivity: (listener: (isOnline: boolean) => void) => () => void;
-  /** Asks before a destructive action. */
+  /** Shows the system's confirmation dialog. */
   confirmAction: (confirmation: Confirmation) => Promise<boolean>;
 }

@@ -96,7 +96,7 @@ describe('scanner', () => {
 
   it.each([
     ['denied', /needs the camera/],
-    ['blocked', 'Open settings'],
+    ['blocked', /camera is turned off/],
   ])('explains a %s camera permission', async (promptAnswer, expectedText) => {
     const phone = await openLinkScreen();
     phone.qrScanner.promptAnswer = promptAnswer;
@@ -105,6 +105,16 @@ describe('scanner', () => {
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
     expect(screen.queryByTestId('qr-camera')).toBeNull();
+  });
+
+  it('offers the settings for a blocked camera', async () => {
+    const phone = await openLinkScreen();
+    phone.qrScanner.promptAnswer = 'blocked';
+
+    await pressControl('Scan the QR code');
+    await advanceTime();
+
+    expect(phone.confirmAction.mock.lastCall[0].confirmLabel).toBe('Open settings');
   });
 
   it('explains a camera that does not start', async () => {

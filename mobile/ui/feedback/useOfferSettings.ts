@@ -9,5 +9,6 @@ export function useOfferSettings(permissionName: keyof typeof permissionMessages
   return useAction(() => Linking.openSettings(), {
     ...useMessages(permissionMessages)[permissionName],
     confirmLabel: useMessages(commonMessages).openSettings,
+    isDestructive: false,
   }).startAction;
 }

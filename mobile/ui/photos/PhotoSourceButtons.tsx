@@ -1,8 +1,7 @@
 import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
 import { ImagesIcon } from 'phosphor-react-native/src/icons/Images';
 import { useEffect, type ReactNode } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
-import { commonMessages } from '../../i18n/common';
+import { StyleSheet, View } from 'react-native';
 import { composerMessages } from '../../i18n/composer';
 import { useMessages } from '../../i18n/messages';
 import type { PhotoLimits, PhotoSource } from '../../state/dependencies/photos';
@@ -10,6 +9,7 @@ import { useServices } from '../../state/ServicesProvider';
 import { Button } from '../Button';
 import { showToast } from '../feedback/toast';
 import { useAction } from '../feedback/useAction';
+import { useOfferSettings } from '../feedback/useOfferSettings';
 import { Row } from '../Layout';
 import { useStableCallback } from '../useStableCallback';
 
@@ -27,7 +27,6 @@ export function PhotoSourceButtons({
   ...limits
 }: Props): ReactNode {
   const { photos } = useServices();
-  const common = useMessages(commonMessages);
   const messages = useMessages(composerMessages);
   // The caller's state can change while a slow phone compresses the photos.
   const reportPicked = useStableCallback(onPicked);
@@ -48,16 +47,12 @@ export function PhotoSourceButtons({
   const startRecovery = useStableCallback(recovery.startAction);
   useEffect(() => startRecovery(), [startRecovery]);
 
-  const openSettings = useAction(() => Linking.openSettings(), {
-    title: messages.cameraDeniedTitle,
-    message: messages.cameraBlocked,
-    confirmLabel: common.openSettings,
-  });
+  const offerSettings = useOfferSettings('camera');
   const gallery = useAction(() => pickPhotos('gallery'));
   const camera = useAction(async () => {
     const permission = await photos.requestCameraPermission();
     if (permission === 'granted') await pickPhotos('camera');
-    else if (permission === 'blocked') openSettings.startAction();
+    else if (permission === 'blocked') offerSettings();
     else showToast(messages.cameraDenied);
   });
 

@@ -2,8 +2,7 @@ import { parsePairingUrl, type StationPairing } from '@dinfa/core';
 import { useIsFocused } from 'expo-router';
 import { QrCodeIcon } from 'phosphor-react-native/src/icons/QrCode';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, Linking, StyleSheet, View } from 'react-native';
-import { commonMessages } from '../../i18n/common';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useMessages } from '../../i18n/messages';
 import { stationMessages } from '../../i18n/stations';
 import { useServices } from '../../state/ServicesProvider';
@@ -12,6 +11,7 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { useAction } from '../feedback/useAction';
 import { useAnnouncement } from '../feedback/useAnnouncement';
+import { useOfferSettings } from '../feedback/useOfferSettings';
 import { FieldError } from '../forms/FieldError';
 import { Text } from '../Text';
 
@@ -22,7 +22,7 @@ interface ScanState {
 
 export function ScanCard({ onScan }: { onScan: (pairing: StationPairing) => void }): ReactNode {
   const { qrScanner, playHapticTap, crashReporter } = useServices();
-  const common = useMessages(commonMessages);
+  const offerSettings = useOfferSettings('camera');
   const messages = useMessages(stationMessages);
   const isFocused = useIsFocused();
   const [{ step, failure }, setState] = useState<ScanState>({ step: 'idle' });
@@ -35,6 +35,7 @@ export function ScanCard({ onScan }: { onScan: (pairing: StationPairing) => void
     setState(
       permission === 'granted' ? { step: 'scanning' } : { step: 'idle', failure: permission },
     );
+    if (permission === 'blocked') offerSettings();
   });
   const readQrText = (text: string): void => {
     const pairing = parsePairingUrl(text);
@@ -80,13 +81,6 @@ export function ScanCard({ onScan }: { onScan: (pairing: StationPairing) => void
         <Text color={step === 'scanned' ? 'good' : 'secondary'}>
           {step === 'scanned' ? messages.scanned : messages.scanHint}
         </Text>
-      )}
-      {failure === 'blocked' && (
-        <Button
-          variant="plain"
-          label={common.openSettings}
-          onPress={() => Linking.openSettings()}
-        />
       )}
     </Card>
   );
