@@ -93,13 +93,17 @@ export function createCommunityApi(http: HttpClient): CommunityApi {
       http
         .fetchJson(postPageSchema, { path: '/posts', query: { ...filter, cursor } })
         .then((page) => mapPage(page, toFeedPost)),
-    getPost: (id) => http.fetchJson(postSchema, { path: `/posts/${id}` }).then(toFeedPost),
+    getPost: (id) =>
+      http.fetchJson(postSchema, { path: `/posts/${encodeURIComponent(id)}` }).then(toFeedPost),
     createPost: (body) =>
       http.fetchJson(postSchema, { method: 'POST', path: '/posts', body }).then(toFeedPost),
     deletePost: (id) => http.sendRequest({ method: 'DELETE', path: `/posts/${id}` }),
     listComments: (postId, cursor) =>
       http
-        .fetchJson(commentPageSchema, { path: `/posts/${postId}/comments`, query: { cursor } })
+        .fetchJson(commentPageSchema, {
+          path: `/posts/${encodeURIComponent(postId)}/comments`,
+          query: { cursor },
+        })
         .then((page) => mapPage(page, resolveAuthor)),
     createComment: (postId, body) =>
       http
@@ -109,7 +113,10 @@ export function createCommunityApi(http: HttpClient): CommunityApi {
     createReport: (body) =>
       http.fetchJson(reportSchema, { method: 'POST', path: '/reports', body }),
     getMember: async (id) =>
-      resolveAvatarUrl(http, await http.fetchJson(memberSchema, { path: `/users/${id}` })),
+      resolveAvatarUrl(
+        http,
+        await http.fetchJson(memberSchema, { path: `/users/${encodeURIComponent(id)}` }),
+      ),
     listBlockedMembers: async () => {
       const members = await http.fetchAllPages(authorPageSchema, '/me/blocks');
       return members.map((member) => resolveAvatarUrl(http, member));

@@ -4,6 +4,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { fontAssets, useColors } from '../theme';
+import { useRejectedTokenToast } from '../ui/accounts/useRejectedTokenToast';
 import { CrashScreen } from '../ui/feedback/CrashScreen';
 import { ToastHost } from '../ui/feedback/toast';
 import { useRejectedWriteToasts } from '../ui/feedback/useRejectedWriteToasts';
@@ -22,6 +23,7 @@ const SHEET_OPTIONS = {
 
 function RootStack(): ReactNode {
   useRejectedWriteToasts();
+  useRejectedTokenToast();
   const pageOptions = { headerShown: false, contentStyle: { backgroundColor: useColors().page } };
   return (
     <Stack

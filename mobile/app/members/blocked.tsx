@@ -1,5 +1,4 @@
 import type { Author } from '@dinfa/core';
-import { Redirect } from 'expo-router';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import type { ReactNode } from 'react';
 import { memberMessages } from '../../i18n/members';
@@ -11,6 +10,7 @@ import { AuthorSummary } from '../../ui/community/AuthorSummary';
 import { useSetRelation } from '../../ui/community/useSetRelation';
 import { CacheNotice, QueryFallback } from '../../ui/feedback/QueryStates';
 import { StateMessage } from '../../ui/feedback/StateMessage';
+import { DismissTo } from '../../ui/screen/DismissTo';
 import { ListScreen } from '../../ui/screen/ListScreen';
 import { ScreenHeader } from '../../ui/screen/ScreenHeader';
 
@@ -28,7 +28,7 @@ function BlockedMemberCard({ member }: { member: Author }): ReactNode {
 export default function BlockedMembersScreen(): ReactNode {
   const messages = useMessages(memberMessages);
   const { members, query } = useBlockedMembers();
-  if (!query.isEnabled) return <Redirect href="/profile" />;
+  if (!query.isEnabled) return <DismissTo path="/profile" />;
   return (
     <ListScreen
       header={<ScreenHeader title={messages.blockedMembers} />}

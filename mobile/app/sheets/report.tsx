@@ -1,4 +1,4 @@
-import type { ReportTarget } from '@dinfa/core';
+import { reportInputSchema, type ReportTarget } from '@dinfa/core';
 import { useLocalSearchParams } from 'expo-router';
 import { ChatCircleIcon } from 'phosphor-react-native/src/icons/ChatCircle';
 import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
@@ -9,16 +9,20 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useMessages } from '../../i18n/messages';
 import { moderationMessages } from '../../i18n/moderation';
+import { useUserId } from '../../state/accounts/useSession';
 import { REPORT_CATEGORIES, useReportDraft } from '../../state/community/useReportDraft';
 import { Button } from '../../ui/Button';
 import { CardSection } from '../../ui/Card';
 import { useAction } from '../../ui/feedback/useAction';
 import { useAnnouncement } from '../../ui/feedback/useAnnouncement';
 import { TextField } from '../../ui/forms/TextField';
+import { DismissTo } from '../../ui/screen/DismissTo';
 import { navigateBack } from '../../ui/screen/ScreenHeader';
 import { Sheet } from '../../ui/screen/Sheet';
 import { SettingsRow } from '../../ui/SettingsRow';
 import { Text } from '../../ui/Text';
+
+const targetSchema = reportInputSchema.omit({ reason: true });
 
 const CATEGORY_ICONS = {
   spam: FlagIcon,
@@ -67,10 +71,13 @@ function ReportForm({ target, onSent }: { target: ReportTarget; onSent: () => vo
 }
 
 export default function ReportSheet(): ReactNode {
-  const target = useLocalSearchParams<ReportTarget>();
+  const target = targetSchema.safeParse(useLocalSearchParams()).data;
+  const isSignedIn = useUserId() !== null;
   const messages = useMessages(moderationMessages);
   const [isSent, setIsSent] = useState(false);
   useAnnouncement(isSent ? messages.reportSaved : null);
+  if (!target || !isSignedIn) return <DismissTo path="/community" />;
+
   return (
     <Sheet title={messages.report[target.targetType]}>
       {isSent ? (

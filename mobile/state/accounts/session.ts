@@ -11,6 +11,8 @@ const sessionStateSchema = z.object({
   session: storedSessionSchema.nullable(),
   /** Tokens whose sign-out has not reached the server yet. */
   endedTokens: z.array(z.string()),
+  /** Whether the server, and not the user, ended the last session. */
+  isTokenRejected: z.boolean().optional(),
 });
 export type SessionState = z.infer<typeof sessionStateSchema>;
 
@@ -21,16 +23,23 @@ export const sessionStoreDefinition: StoreDefinition<SessionState> = {
 };
 
 /** Removes the session and its caches. The user's queue and drafts wait for their next sign-in. */
-function clearSession({ sessionStore, queryClient }: Services, session: StoredSession): void {
+function clearSession(
+  { sessionStore, queryClient }: Services,
+  session: StoredSession,
+  { isTokenRejected = false } = {},
+): void {
   if (sessionStore.getState().session?.token !== session.token) return;
-  sessionStore.setState({ session: null });
+  sessionStore.setState({ session: null, isTokenRejected });
   queryClient.removeQueries({ queryKey: [session.userId] });
 }
 
 /** Creates the API client for `session`. A rejected token signs the user out. */
 export function createSessionApi(services: Services, session: StoredSession | null): Api {
   return services.createApi(
-    session && { token: session.token, onRejected: (): void => clearSession(services, session) },
+    session && {
+      token: session.token,
+      onRejected: (): void => clearSession(services, session, { isTokenRejected: true }),
+    },
   );
 }
 

@@ -34,6 +34,10 @@ export function useCompleteSignIn(): UseMutationResult<void, Error, string> {
   const services = useServices();
   return useMutation({
     mutationFn: (code: string) => completeSignIn(services, code),
-    onSuccess: () => router.dismissTo(services.signInStore.getState().returnPath),
+    onSuccess: () => {
+      router.dismissTo(services.signInStore.getState().returnPath);
+      // A link that is opened again must not return to a finished task.
+      services.signInStore.setState({ returnPath: '/' });
+    },
   });
 }

@@ -1,4 +1,4 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { useState, type ReactNode } from 'react';
@@ -8,6 +8,7 @@ import { usePost } from '../../../state/community/usePost';
 import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/Layout';
 import { ZoomablePhoto } from '../../../ui/photos/ZoomablePhoto';
+import { DismissTo } from '../../../ui/screen/DismissTo';
 import { ScreenFrame } from '../../../ui/screen/Screen';
 import { ScreenHeader } from '../../../ui/screen/ScreenHeader';
 
@@ -18,7 +19,7 @@ export default function PhotosScreen(): ReactNode {
   const [index, setIndex] = useState(Number(params.index ?? 0));
   const photo = photos[index];
   // The post's own screen has the states for a post that is loading or unavailable.
-  if (!photo) return <Redirect href={`/posts/${params.postId}`} />;
+  if (!photo) return <DismissTo path={`/posts/${params.postId}`} />;
 
   const changePhoto = (step: number): void =>
     setIndex((index + step + photos.length) % photos.length);

@@ -18,6 +18,7 @@ import { Button } from '../../../../ui/Button';
 import { Card } from '../../../../ui/Card';
 import { useAction } from '../../../../ui/feedback/useAction';
 import { FormField } from '../../../../ui/forms/FormField';
+import { DismissTo } from '../../../../ui/screen/DismissTo';
 import { Screen } from '../../../../ui/screen/Screen';
 import { navigateBack, ScreenHeader } from '../../../../ui/screen/ScreenHeader';
 import { SegmentedControl } from '../../../../ui/SegmentedControl';
@@ -32,7 +33,7 @@ const EMPTY_DRAFT: DeviceInput = { name: '', type: 'soilSensor', direction: 'sen
 export default function NewDeviceScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const messages = useMessages(deviceMessages);
-  const { station } = useStation(id);
+  const { station, query } = useStation(id);
   const { addDevice } = useStationWrites();
   const {
     value: draft,
@@ -50,6 +51,9 @@ export default function NewDeviceScreen(): ReactNode {
     discardDraft();
     navigateBack();
   });
+
+  // The list of devices has the states for a guest and for a station that is gone.
+  if (!station && query.isError) return <DismissTo path={`/stations/${id}/devices`} />;
 
   return (
     <Screen
