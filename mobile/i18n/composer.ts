@@ -51,7 +51,7 @@ export const composerMessages = defineMessages({
     hideLocation: 'ไม่บอก',
     sharedLocationHint: 'บอกคร่าว ๆ ราว 1 กม. ไม่มีใครเห็นตำแหน่งจริงหรือชื่อแปลงของคุณ',
     noLocationHint: 'ถ้าไม่มีตำแหน่ง คนอื่นจะเห็นโพสต์นี้เฉพาะใน "ทั้งหมด"',
-    locationLabel: 'ชื่อสถานที่ (ไม่บังคับ)',
+    locationLabel: 'ชื่อสถานที่ (ไม่ใส่ก็ได้)',
     locationLabelExample: 'หมู่บ้านหรืออำเภอ',
     locationLabelError: `ใส่ได้ไม่เกิน ${MAX_LOCATION_LABEL_LENGTH} ตัวอักษร`,
     publish: 'โพสต์',

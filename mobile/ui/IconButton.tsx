@@ -18,7 +18,7 @@ interface Props {
   label: string;
   onPress: () => void;
   /** `floating` is for a button on a map. */
-  variant?: 'inset' | 'floating';
+  variant?: 'inset' | 'floating' | 'primary';
   color?: ColorName;
   badgeCount?: number;
   isBusy?: boolean;
@@ -68,6 +68,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
+  primary: { borderRadius: radii.capsule, backgroundColor: colors.link },
   badge: {
     position: 'absolute',
     top: -2,

@@ -1,4 +1,3 @@
-import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactNode } from 'react';
 import { commonMessages } from '../../i18n/common';
 import { communityMessages } from '../../i18n/community';
@@ -9,7 +8,6 @@ import {
   useApproximatePoint,
   useFeedSettings,
 } from '../../state/community/useFeedSettings';
-import { Button } from '../../ui/Button';
 import { EmptyFeed } from '../../ui/community/EmptyFeed';
 import { FeedFilters } from '../../ui/community/FeedFilters';
 import { openComposer } from '../../ui/community/navigation';
@@ -17,6 +15,7 @@ import { PagedListScreen } from '../../ui/community/PagedListScreen';
 import { PostCard } from '../../ui/community/PostCard';
 import { RejectedDrafts } from '../../ui/community/RejectedDrafts';
 import { CacheNotice } from '../../ui/feedback/QueryStates';
+import { AddButton } from '../../ui/screen/AddButton';
 import { ScreenHeader } from '../../ui/screen/ScreenHeader';
 
 export default function CommunityScreen(): ReactNode {
@@ -29,7 +28,7 @@ export default function CommunityScreen(): ReactNode {
     <PagedListScreen
       header={
         <ScreenHeader title={tabs.community} isTab>
-          <Button icon={PlusIcon} label={messages.newPost} onPress={openComposer} />
+          <AddButton label={messages.newPost} onPress={openComposer} />
         </ScreenHeader>
       }
       list={feed}

@@ -1,7 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { CellTowerIcon } from 'phosphor-react-native/src/icons/CellTower';
-import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { QrCodeIcon } from 'phosphor-react-native/src/icons/QrCode';
 import type { ReactNode } from 'react';
 import { commonMessages } from '../../i18n/common';
@@ -12,7 +11,7 @@ import { SignInPrompt } from '../../ui/accounts/SignInPrompt';
 import { Button } from '../../ui/Button';
 import { CacheNotice, QueryFallback } from '../../ui/feedback/QueryStates';
 import { StateMessage } from '../../ui/feedback/StateMessage';
-import { IconButton } from '../../ui/IconButton';
+import { AddButton } from '../../ui/screen/AddButton';
 import { ListScreen } from '../../ui/screen/ListScreen';
 import { ScreenHeader } from '../../ui/screen/ScreenHeader';
 import { StationCard } from '../../ui/stations/StationCard';
@@ -44,7 +43,7 @@ export default function StationsScreen(): ReactNode {
     <ListScreen
       header={
         <ScreenHeader title={tabs.stations} isTab>
-          <IconButton icon={PlusIcon} label={messages.linkTitle} onPress={openLinkScreen} />
+          <AddButton label={messages.linkTitle} onPress={openLinkScreen} />
         </ScreenHeader>
       }
       data={query.data}

@@ -1,12 +1,11 @@
-import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactNode } from 'react';
 import { useMessages } from '../../i18n/messages';
 import { plotMessages } from '../../i18n/plots';
 import { usePlots } from '../../state/plots/usePlots';
 import { CacheNotice } from '../../ui/feedback/QueryStates';
-import { IconButton } from '../../ui/IconButton';
 import { PlotCard } from '../../ui/plots/PlotCard';
 import { openNewPlot, PlotsEmptyState } from '../../ui/plots/PlotsEmptyState';
+import { AddButton } from '../../ui/screen/AddButton';
 import { ListScreen } from '../../ui/screen/ListScreen';
 import { ScreenHeader } from '../../ui/screen/ScreenHeader';
 
@@ -17,7 +16,7 @@ export default function PlotsScreen(): ReactNode {
     <ListScreen
       header={
         <ScreenHeader title={messages.plots}>
-          <IconButton icon={PlusIcon} label={messages.newPlot} onPress={openNewPlot} />
+          <AddButton label={messages.newPlot} onPress={openNewPlot} />
         </ScreenHeader>
       }
       data={plots}

@@ -7,7 +7,7 @@ import { Button } from '../Button';
 
 interface Props {
   tool: MeasurementTool;
-  isDisabled: boolean;
+  isDisabled?: boolean;
 }
 
 export function ResultButton({ tool, isDisabled }: Props): ReactNode {

@@ -40,7 +40,16 @@ function SettingsForm({ station }: { station: Station }): ReactNode {
   );
 
   return (
-    <>
+    <Screen
+      header={<ScreenHeader title={messages.settings} />}
+      footer={
+        <Button
+          label={common.save}
+          isBusy={save.isRunning}
+          onPress={handleSubmit(save.startAction)}
+        />
+      }
+    >
       <Card>
         <FormField
           control={control}
@@ -48,11 +57,6 @@ function SettingsForm({ station }: { station: Station }): ReactNode {
           label={messages.name}
           hint={`${messages.serial} ${station.serial}`}
           invalidMessage={messages.nameError}
-        />
-        <Button
-          label={common.save}
-          isBusy={save.isRunning}
-          onPress={handleSubmit(save.startAction)}
         />
       </Card>
       <Card isUnpadded>
@@ -64,7 +68,7 @@ function SettingsForm({ station }: { station: Station }): ReactNode {
           onPress={unlink.startAction}
         />
       </Card>
-    </>
+    </Screen>
   );
 }
 
@@ -72,13 +76,10 @@ export default function StationSettingsScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const messages = useMessages(stationMessages);
   const { station, query } = useStation(id);
+  if (station) return <SettingsForm station={station} />;
   return (
     <Screen header={<ScreenHeader title={messages.settings} />}>
-      {station ? (
-        <SettingsForm station={station} />
-      ) : (
-        <QueryFallback query={query} skeletonHeights={[190]} />
-      )}
+      <QueryFallback query={query} skeletonHeights={[190]} />
     </Screen>
   );
 }

@@ -41,6 +41,7 @@ export function SoilPage({ draft, fields, hasResult, children }: Props): ReactNo
           <ClearDraftButton draft={draft} />
         </ScreenHeader>
       }
+      footer={hasResult && <ResultButton tool={tool} />}
     >
       <SegmentedControl
         label={land.soilVolume}
@@ -75,7 +76,6 @@ export function SoilPage({ draft, fields, hasResult, children }: Props): ReactNo
           onChangeText={(pricePerLoad) => draft.updateDraft({ pricePerLoad })}
         />
       </Card>
-      <ResultButton tool={tool} isDisabled={!hasResult} />
     </Screen>
   );
 }

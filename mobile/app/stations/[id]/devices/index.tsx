@@ -11,6 +11,7 @@ import { Button } from '../../../../ui/Button';
 import { CacheNotice, QueryFallback } from '../../../../ui/feedback/QueryStates';
 import { StateMessage } from '../../../../ui/feedback/StateMessage';
 import { showToast } from '../../../../ui/feedback/toast';
+import { AddButton } from '../../../../ui/screen/AddButton';
 import { Screen } from '../../../../ui/screen/Screen';
 import { ScreenHeader } from '../../../../ui/screen/ScreenHeader';
 import { DeviceCard } from '../../../../ui/stations/devices/DeviceCard';
@@ -31,9 +32,10 @@ export default function DevicesScreen(): ReactNode {
 
   return (
     <Screen
-      header={<ScreenHeader title={messages.devices} />}
-      footer={
-        devices && <Button icon={PlusIcon} label={messages.addDevice} onPress={openNewDevice} />
+      header={
+        <ScreenHeader title={messages.devices}>
+          {devices && <AddButton label={messages.addDevice} onPress={openNewDevice} />}
+        </ScreenHeader>
       }
       onRefresh={refreshStation}
     >
@@ -46,7 +48,9 @@ export default function DevicesScreen(): ReactNode {
         <QueryFallback query={query} skeletonHeights={[100, 120]} />
       )}
       {devices?.length === 0 && (
-        <StateMessage icon={PlugsIcon} title={messages.empty} message={messages.emptyHint} />
+        <StateMessage icon={PlugsIcon} title={messages.empty} message={messages.emptyHint}>
+          <Button icon={PlusIcon} label={messages.addFirstDevice} onPress={openNewDevice} />
+        </StateMessage>
       )}
       {devices?.map((device) => (
         <Touchable
