@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Path, Text as SvgText } from 'react-native-svg';
+import { formatDecimal } from '../../i18n/numbers';
 import { typography, useColors, type ColorName } from '../../theme';
 import { createBandPath, createBarsPath, createLinePath, type Band, type Series } from './paths';
 import type { ValueScale } from './scale';
@@ -33,16 +34,15 @@ export function AxisLabel({ x, y, anchor, text }: AxisLabelProps): ReactNode {
 
 interface ValueAxisProps extends Pick<AxisLabelProps, 'x' | 'anchor'> {
   scale: ValueScale;
-  formatTick?: (tick: number) => string;
 }
 
 export function ValueAxis({
   scale,
-  formatTick = String,
+
   ...labelProps
 }: ValueAxisProps): ReactNode {
   return scale.ticks.map((tick) => (
-    <AxisLabel key={tick} y={scale.toY(tick)} text={formatTick(tick)} {...labelProps} />
+    <AxisLabel key={tick} y={scale.toY(tick)} text={formatDecimal(tick)} {...labelProps} />
   ));
 }
 

@@ -1,4 +1,5 @@
 import { clampNumber, type ValueBucket, type ValueHistory } from '@dinfa/core';
+import { formatDecimal } from '../../../i18n/numbers';
 import { createTicks, createValueScale, type ValueScale } from '../../charts/scale';
 import type { QuantityStyle } from '../quantityStyles';
 
@@ -40,7 +41,7 @@ function createValueTicks(buckets: readonly ValueBucket[], quantity: QuantitySty
 export function createChartLayout(input: LayoutInput): ChartLayout {
   const { history, bucketMs, quantity, width } = input;
   const ticks = createValueTicks(history.items, quantity);
-  const digitCount = Math.max(...ticks.map((tick) => String(tick).length), 2);
+  const digitCount = Math.max(...ticks.map((tick) => formatDecimal(tick).length), 2);
   const left = digitCount * AXIS_DIGIT_WIDTH + AXIS_LABEL_GAP;
   const right = width - RIGHT_MARGIN;
   const fromMs = Date.parse(history.from);
