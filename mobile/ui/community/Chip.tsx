@@ -33,7 +33,7 @@ export function Chip({
       style={[styles.chip, isSelected && styles.selectedChip]}
     >
       <Icon glyph={isSelected ? CheckIcon : icon} size={18} color={color} weight="bold" />
-      <Text variant="label" color={color} numberOfLines={1}>
+      <Text variant="label" color={color} isCompact>
         {label}
       </Text>
     </Touchable>
