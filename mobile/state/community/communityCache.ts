@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { FeedFilter, FeedPost } from '../../api/community';
 import { updateCachedQuery } from '../queries/queryClient';
 import type { AppQueryKey, QueryName } from '../queries/queryKeys';
-import { listPageItems, type CachedData, type Pages } from '../queries/usePagedQuery';
+import { listPageItems, mapPages, type CachedData, type Pages } from '../queries/usePagedQuery';
 import { removeItem } from '../writes/listUpdates';
 import type { WriteContext } from '../writes/writeContext';
 
@@ -62,16 +62,6 @@ export function isInOwnFeed(post: FeedPost, filter: FeedFilter): boolean {
   const point = getPostPoint(post);
   if (!center || !point || !filter.radiusKm) return true;
   return calculateDistance(center, point) <= filter.radiusKm * 1000;
-}
-
-function mapPages<Item>(
-  data: Pages<Item>,
-  mapItems: (items: Item[], pageIndex: number) => Item[],
-): Pages<Item> {
-  return {
-    ...data,
-    pages: data.pages.map((page, index) => ({ ...page, items: mapItems(page.items, index) })),
-  };
 }
 
 function prependItem<Item extends { id: string }>(data: Pages<Item>, newItem: Item): Pages<Item> {

@@ -5,6 +5,7 @@ import type { StoreTransaction } from '../dependencies/billing';
 import { updateCachedQuery } from '../queries/queryClient';
 import type { QueryName } from '../queries/queryKeys';
 import type { Services } from '../services';
+import { removeItem } from '../writes/listUpdates';
 
 /** The queries whose responses depend on which products the user owns. */
 const PRODUCT_QUERY_NAMES: QueryName[] = ['readings', 'feed', 'post', 'comments', 'member'];
@@ -25,7 +26,7 @@ async function recordPurchase(
   const purchase = await api.purchases.recordPurchase(report);
   await updateCachedQuery<Purchase[]>(queryClient, [userId, 'purchases'], (purchases) => [
     purchase,
-    ...purchases.filter(({ id }) => id !== purchase.id),
+    ...removeItem(purchases, purchase.id),
   ]);
   return purchase;
 }

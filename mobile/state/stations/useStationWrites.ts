@@ -10,6 +10,7 @@ import type {
 import { useQueryClient } from '@tanstack/react-query';
 import { useApi, useQueryScope } from '../accounts/useSession';
 import { updateCachedQuery } from '../queries/queryClient';
+import { removeItem, replaceItem, upsertItem } from '../writes/listUpdates';
 
 interface StationWrites {
   linkStation: (link: StationLink) => Promise<Station>;
@@ -45,17 +46,17 @@ export function useStationWrites(): StationWrites {
   return {
     linkStation: async (link) => {
       const station = await api.linkStation(link).catch(refetchAndThrow);
-      await updateList((stations) => [station, ...stations.filter(({ id }) => id !== station.id)]);
+      await updateList((stations) => upsertItem(stations, station));
       return station;
     },
     updateStation: async (id, update) => {
       const station = await api.updateStation(id, update).catch(refetchAndThrow);
-      await updateList((stations) => stations.map((item) => (item.id === id ? station : item)));
+      await updateList((stations) => replaceItem(stations, station));
       await updateDetail(id, () => update);
     },
     unlinkStation: async (id) => {
       await api.unlinkStation(id).catch(refetchAndThrow);
-      await updateList((stations) => stations.filter((station) => station.id !== id));
+      await updateList((stations) => removeItem(stations, id));
       queryClient.removeQueries({ queryKey: [scope, 'stations', id] });
       queryClient.removeQueries({ queryKey: [scope, 'readings', id] });
     },
@@ -72,7 +73,7 @@ export function useStationWrites(): StationWrites {
     removeDevice: async (device) => {
       await api.removeDevice(device).catch(refetchAndThrow);
       await updateDetail(device.stationId, ({ devices }) => ({
-        devices: devices.filter(({ id }) => id !== device.id),
+        devices: removeItem(devices, device.id),
       }));
     },
     sendCommand: async (device, input) => {
