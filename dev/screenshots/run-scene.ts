@@ -5,11 +5,11 @@ import type { Scene } from './scene';
 
 const SETTLE_DELAY_MS = 600;
 
-/** Evaluates to the largest height that any scroll view hides. */
+/** Scrolls each visible scroll view to its end, and evaluates to the largest hidden height. */
 const HIDDEN_HEIGHT_SCRIPT = `Math.max(0, ...[...document.querySelectorAll('div')]
   .filter((element) => getComputedStyle(element).overflowY === 'auto')
   .filter((element) => !element.closest('[aria-hidden=true]'))
-  .map((element) => element.scrollHeight - element.clientHeight))`;
+  .map((element) => (element.scrollTop = element.scrollHeight - element.clientHeight)))`;
 
 interface SceneOptions {
   preview: Preview;

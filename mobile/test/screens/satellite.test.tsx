@@ -171,3 +171,20 @@ it("opens from the forecast's card, which names the newest frame", async () => {
 
   expect(await screen.findByRole('button', { name: 'Play' })).toBeOnTheScreen();
 });
+
+it.each([
+  [200, 0],
+  [1300, 1],
+])('after a scroll of %i dp, the forecast has %i satellite maps', async (offsetY, mapCount) => {
+  await launchApp(phone);
+
+  fireEvent.scroll(screen.getByText('Satellite'), {
+    nativeEvent: {
+      contentOffset: { y: offsetY },
+      contentSize: { height: 2000 },
+      layoutMeasurement: { height: 640 },
+    },
+  });
+
+  expect(screen.UNSAFE_queryAllByType(GoogleMap)).toHaveLength(mapCount);
+});

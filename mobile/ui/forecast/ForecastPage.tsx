@@ -1,5 +1,5 @@
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { forecastMessages } from '../../i18n/forecast';
 import { useMessages } from '../../i18n/messages';
 import { formatNumber } from '../../i18n/numbers';
@@ -31,6 +31,7 @@ export function ForecastPage({ location }: { location: ForecastLocation }): Reac
   const isOffline = useIsOffline(query.error);
   const { hours, days } = useForecastPeriods(forecast, now);
   const [currentHour] = hours;
+  const [hasReachedEnd, setHasReachedEnd] = useState(false);
 
   const refreshForecast = (): Promise<unknown> => {
     void refreshPosition();
@@ -38,7 +39,11 @@ export function ForecastPage({ location }: { location: ForecastLocation }): Reac
   };
 
   return (
-    <Screen header={<ForecastHeader location={location} />} onRefresh={refreshForecast}>
+    <Screen
+      header={<ForecastHeader location={location} />}
+      onRefresh={refreshForecast}
+      onEndReached={() => setHasReachedEnd(true)}
+    >
       {forecast && currentHour ? (
         <>
           <CacheNotice query={query} updatedAt={forecast.fetchedAt} />
@@ -53,7 +58,7 @@ export function ForecastPage({ location }: { location: ForecastLocation }): Reac
           <WorkAdviceCard hours={hours} timeZone={forecast.timeZone} now={now} />
           <HourlyForecastList hours={hours} timeZone={forecast.timeZone} />
           <WeekCard days={days} hours={hours} timeZone={forecast.timeZone} />
-          <SatelliteCard location={location} />
+          <SatelliteCard location={location} shouldLoadMap={hasReachedEnd} />
           <ForecastAttribution forecast={forecast} />
         </>
       ) : (

@@ -19,8 +19,14 @@ function openSatellite(): void {
   router.push('/satellite');
 }
 
+interface Props {
+  location: ForecastLocation;
+  /** False until the card is in view, because its tiles are larger than the whole forecast. */
+  shouldLoadMap: boolean;
+}
+
 /** The newest frame around `location`, as the entry to the Satellite screen. */
-export function SatelliteCard({ location }: { location: ForecastLocation }): ReactNode {
+export function SatelliteCard({ location, shouldLoadMap }: Props): ReactNode {
   const messages = useMessages(satelliteMessages);
   const { formatTime, formatAge } = useDateFormatter(useForecast(location).forecast?.timeZone);
   const now = useNow();
@@ -44,7 +50,7 @@ export function SatelliteCard({ location }: { location: ForecastLocation }): Rea
       />
       {frame && (
         <Touchable aria-hidden onPress={openSatellite} style={styles.preview}>
-          <CloudMap isStatic center={location.point} frame={frame} />
+          {shouldLoadMap && <CloudMap isStatic center={location.point} frame={frame} />}
         </Touchable>
       )}
     </Card>

@@ -3,12 +3,15 @@ import {
   KeyboardAvoidingView,
   ScrollView,
   View,
+  type NativeScrollEvent,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, spacing } from '../../theme';
 import { useRefreshControl } from './useRefreshControl';
+
+const SCROLL_EVENT_INTERVAL_MS = 100;
 
 /** The height that the floating tab bar covers, or 0 outside the tabs. */
 export const TabBarClearanceContext = createContext(0);
@@ -49,10 +52,21 @@ export function ScreenFrame({ header, footer, children }: ScreenFrameProps): Rea
 
 interface ScreenProps extends ScreenFrameProps {
   onRefresh?: () => Promise<unknown>;
+  /** Called while the user scrolls within half a screen of the end. */
+  onEndReached?: () => void;
+}
+
+function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
+  return contentOffset.y + 1.5 * layoutMeasurement.height >= contentSize.height;
 }
 
 /** A page with one scrolling column of cards. */
-export function Screen({ onRefresh, children, ...frameProps }: ScreenProps): ReactNode {
+export function Screen({
+  onRefresh,
+  onEndReached,
+  children,
+  ...frameProps
+}: ScreenProps): ReactNode {
   const styles = useStyles();
   return (
     <ScreenFrame {...frameProps}>
@@ -60,6 +74,8 @@ export function Screen({ onRefresh, children, ...frameProps }: ScreenProps): Rea
         contentContainerStyle={[useContentStyle(), styles.column]}
         keyboardShouldPersistTaps="handled"
         refreshControl={useRefreshControl(onRefresh)}
+        onScroll={({ nativeEvent }) => isNearEnd(nativeEvent) && onEndReached?.()}
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
       >
         {children}
       </ScrollView>
