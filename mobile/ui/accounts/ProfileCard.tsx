@@ -11,6 +11,7 @@ import { QueryFallback } from '../feedback/QueryStates';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Layout';
 import { PendingPill } from '../StatusPill';
+import { Text } from '../Text';
 
 export function ProfileCard(): ReactNode {
   const messages = useMessages(accountMessages);
@@ -21,7 +22,7 @@ export function ProfileCard(): ReactNode {
     <Card>
       <Row gap="md">
         <Column isFlexible>
-          <AuthorSummary author={{ ...user, isSupporter }} caption={user.email} size="large" />
+          <AuthorSummary author={{ ...user, isSupporter }} size="large" />
         </Column>
         <IconButton
           icon={PencilSimpleIcon}
@@ -29,6 +30,7 @@ export function ProfileCard(): ReactNode {
           onPress={() => router.push('/edit-profile')}
         />
       </Row>
+      <Text color="secondary">{user.email}</Text>
       {isPending && (
         <Row>
           <PendingPill />
