@@ -10,7 +10,7 @@ interface Props {
   color?: ColorName;
 }
 
-/** A bold number with its small unit. */
+/** A bold number with its small unit, which moves to a second line where both do not fit. */
 export function Quantity({
   value,
   unit,
@@ -18,7 +18,7 @@ export function Quantity({
   color = 'heading',
 }: Props): ReactNode {
   return (
-    <Row accessible aria-label={`${value} ${unit}`} align="baseline" gap="xs">
+    <Row accessible aria-label={`${value} ${unit}`} align="baseline" gap="xs" isWrapping>
       <Text variant={variant} color={color} isCompact>
         {value}
       </Text>
