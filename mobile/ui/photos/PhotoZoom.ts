@@ -21,7 +21,7 @@ export class PhotoZoom {
     return this.scale > 1;
   }
 
-  /** Stops where the photo's edge reaches the frame's edge. */
+  /** The offset is limited to the amount by which the scale has enlarged `frame`. */
   movePhoto(changeX: number, changeY: number): void {
     const overflowRatio = (this.scale - 1) / 2;
     const [maxX, maxY] = [this.frame.width * overflowRatio, this.frame.height * overflowRatio];
