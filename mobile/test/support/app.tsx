@@ -1,9 +1,12 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { ScrollView } from 'react-native';
 import { ServicesProvider } from '../../state/ServicesProvider';
 import type { Device } from './phone';
 
 const SETTLE_STEP_COUNT = 5;
+const SCROLL_DURATION_MS = 200;
 
 /** Advances the fake timers, and lets the app finish the work that they start. */
 export async function advanceTime(durationMs = 0) {
@@ -51,4 +54,19 @@ export async function pressControl(name: string | RegExp) {
 export async function typeText(label: string | RegExp, text: string) {
   const input = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(input, text));
+}
+
+export async function spendTimeInBackground(durationMs: number) {
+  await act(async () => focusManager.setFocused(false));
+  jest.setSystemTime(Date.now() + durationMs);
+  await act(async () => focusManager.setFocused(true));
+  await advanceTime();
+}
+
+/** Scrolls the list of the top screen to `offsetY`. In tests, every item is 100 dp high. */
+export async function scrollList(offsetY: number) {
+  fireEvent.scroll(screen.UNSAFE_getAllByType(ScrollView).at(-1), {
+    nativeEvent: { contentOffset: { x: 0, y: offsetY } },
+  });
+  await advanceTime(SCROLL_DURATION_MS);
 }

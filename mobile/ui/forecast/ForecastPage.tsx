@@ -1,10 +1,10 @@
-import { getUpcomingHours, summarizeDays } from '@dinfa/core';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
-import { useMemo, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { forecastMessages } from '../../i18n/forecast';
 import { useMessages } from '../../i18n/messages';
 import { formatNumber } from '../../i18n/numbers';
 import { useForecast } from '../../state/forecast/useForecast';
+import { useForecastPeriods } from '../../state/forecast/useForecastPeriods';
 import { useCurrentPosition } from '../../state/location/useCurrentPosition';
 import type { ForecastLocation } from '../../state/location/useSelectedLocation';
 import { useIsOffline } from '../../state/queries/useIsOffline';
@@ -29,9 +29,9 @@ export function ForecastPage({ location }: { location: ForecastLocation }): Reac
   const { refreshPosition } = useCurrentPosition();
   const { forecast, nearbyDistanceM = 0, query } = useForecast(location);
   const isOffline = useIsOffline(query.error);
-  const hours = useMemo(() => getUpcomingHours(forecast?.hours ?? [], now), [forecast, now]);
-  const days = useMemo(() => (forecast ? summarizeDays(forecast, now) : []), [forecast, now]);
+  const { hours, days } = useForecastPeriods(forecast, now);
   const [currentHour] = hours;
+  const [hasReachedEnd, setHasReachedEnd] = useState(false);
 
   const refreshForecast = (): Promise<unknown> => {
     void refreshPosition();
@@ -39,7 +39,11 @@ export function ForecastPage({ location }: { location: ForecastLocation }): Reac
   };
 
   return (
-    <Screen header={<ForecastHeader location={location} />} onRefresh={refreshForecast}>
+    <Screen
+      header={<ForecastHeader location={location} />}
+      onRefresh={refreshForecast}
+      onEndReached={() => setHasReachedEnd(true)}
+    >
       {forecast && currentHour ? (
         <>
           <CacheNotice query={query} updatedAt={forecast.fetchedAt} />
@@ -54,7 +58,7 @@ export function ForecastPage({ location }: { location: ForecastLocation }): Reac
           <WorkAdviceCard hours={hours} timeZone={forecast.timeZone} now={now} />
           <HourlyForecastList hours={hours} timeZone={forecast.timeZone} />
           <WeekCard days={days} hours={hours} timeZone={forecast.timeZone} />
-          <SatelliteCard location={location} />
+          <SatelliteCard location={location} shouldLoadMap={hasReachedEnd} />
           <ForecastAttribution forecast={forecast} />
         </>
       ) : (

@@ -1,6 +1,5 @@
-import { getUpcomingHours, summarizeDays } from '@dinfa/core';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { forecastMessages } from '../../i18n/forecast';
 import { useMessages } from '../../i18n/messages';
@@ -8,8 +7,10 @@ import { formatRain, formatTemperature } from '../../i18n/numbers';
 import { plotMessages } from '../../i18n/plots';
 import { unitMessages } from '../../i18n/units';
 import { useForecast } from '../../state/forecast/useForecast';
+import { useForecastPeriods } from '../../state/forecast/useForecastPeriods';
 import { toPlotLocation, useOpenForecast } from '../../state/location/useSelectedLocation';
 import type { ListedPlot } from '../../state/plots/plotWrites';
+import { useIsStable } from '../../state/useIsStable';
 import { useNow } from '../../state/useNow';
 import { spacing } from '../../theme';
 import { SprayAdviceRow } from '../advice/WorkAdviceCard';
@@ -19,6 +20,9 @@ import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
+/** A row that only scrolls past makes no request, which keeps a long list within the rate limit. */
+const FETCH_DELAY_MS = 700;
+
 /** Today's weather on a plot. A press opens the plot's forecast. */
 export function PlotWeatherRow({ plot }: { plot: ListedPlot }): ReactNode {
   const messages = useMessages(forecastMessages);
@@ -26,8 +30,9 @@ export function PlotWeatherRow({ plot }: { plot: ListedPlot }): ReactNode {
   const hint = useMessages(plotMessages).showForecast(plot.name);
   const openForecast = useOpenForecast();
   const now = useNow();
-  const { forecast } = useForecast(toPlotLocation(plot));
-  const today = useMemo(() => forecast && summarizeDays(forecast, now)[0], [forecast, now]);
+  const { forecast } = useForecast(toPlotLocation(plot), useIsStable(plot.id, FETCH_DELAY_MS));
+  const { hours, days } = useForecastPeriods(forecast, now);
+  const [today] = days;
 
   return (
     <Touchable
@@ -50,13 +55,7 @@ export function PlotWeatherRow({ plot }: { plot: ListedPlot }): ReactNode {
         </Column>
         <Icon glyph={CaretRightIcon} size={16} weight="bold" />
       </Row>
-      {forecast && (
-        <SprayAdviceRow
-          hours={getUpcomingHours(forecast.hours, now)}
-          timeZone={forecast.timeZone}
-          now={now}
-        />
-      )}
+      {forecast && <SprayAdviceRow hours={hours} timeZone={forecast.timeZone} now={now} />}
     </Touchable>
   );
 }
