@@ -51,8 +51,6 @@ export const surveyMessages = defineMessages({
     fileErrors: {
       unsupportedFormat: 'Choose a KML, KMZ, GeoJSON, GPX or CSV file.',
       tooLarge: `The file holds more than ${MAX_FILE_MB} MB. Export only the field that you need.`,
-      tooManyElements:
-        'The file has too much detail for a phone. Export only the field that you need.',
       tooManyPoints: `The boundary has more than ${MAX_POINTS} points. Simplify it and export it again.`,
       notUtf8: 'The file is not UTF-8 text. Save it again as UTF-8, such as "CSV UTF-8" in Excel.',
       malformed: 'The file is damaged or incomplete. Export it again.',
@@ -96,7 +94,6 @@ export const surveyMessages = defineMessages({
     fileErrors: {
       unsupportedFormat: 'กรุณาเลือกไฟล์ KML, KMZ, GeoJSON, GPX หรือ CSV',
       tooLarge: `ไฟล์มีข้อมูลเกิน ${MAX_FILE_MB} MB กรุณาส่งออกเฉพาะแปลงที่ต้องการ`,
-      tooManyElements: 'ไฟล์มีรายละเอียดมากเกินกว่าที่มือถือจะเปิดได้ กรุณาส่งออกเฉพาะแปลงที่ต้องการ',
       tooManyPoints: `ขอบเขตมีเกิน ${MAX_POINTS} จุด กรุณาลดจำนวนจุดแล้วส่งออกใหม่`,
       notUtf8: 'ไฟล์ไม่ใช่ข้อความ UTF-8 กรุณาบันทึกใหม่เป็น UTF-8 เช่น "CSV UTF-8" ใน Excel',
       malformed: 'ไฟล์เสียหรือไม่ครบ กรุณาส่งออกใหม่',

@@ -187,12 +187,6 @@ it.each([
     'invalidCoordinates',
   ],
   [
-    'a GPX file with 50,001 elements',
-    'a.gpx',
-    `<gpx>${'<wpt lat="16" lon="102"/>'.repeat(50_000)}</gpx>`,
-    'tooManyElements',
-  ],
-  [
     'a decimal comma in GPX',
     'a.gpx',
     '<gpx><rte><rtept lat="16,5" lon="102,5"/></rte></gpx>',
@@ -206,4 +200,17 @@ it.each([
   ],
 ])('refuses %s', (...[, fileName, content, code]) => {
   expect(() => parseFile(fileName, content)).toThrow(expect.objectContaining({ code }));
+});
+
+it("names a GPX route by its own name, not by its points' names", () => {
+  const points = '<rtept lat="16" lon="103"><name>Gate</name></rtept><rtept lat="16.1" lon="103"/>';
+  const text = `<gpx><rte><name><![CDATA[Rice]]> &amp; cane</name>${points}</rte></gpx>`;
+
+  expect(parseBoundaryFile('a.gpx', new TextEncoder().encode(text))[0].name).toBe('Rice & cane');
+});
+
+it('refuses a GPX file that ends early', () => {
+  const text = '<gpx><rte><rtept lat="16" lon="103"/><rtept lat="16.1" lon="103"/>';
+
+  expect(() => parseBoundaryFile('a.gpx', new TextEncoder().encode(text))).toThrow('truncated');
 });

@@ -4,9 +4,6 @@ import type { LatLon } from '../../geometry';
 /** Applies to the file, and again to the KML inside a KMZ archive. */
 export const MAX_BOUNDARY_FILE_BYTES = 10 * MEGABYTE;
 
-/** The XML parser needs about 2 KB of memory for each element. */
-export const MAX_XML_ELEMENT_COUNT = 50_000;
-
 export interface Boundary {
   name: string | null;
   /** Without a closing copy of the first point. */
@@ -18,7 +15,6 @@ export interface Boundary {
 export type BoundaryFileErrorCode =
   | 'unsupportedFormat'
   | 'tooLarge'
-  | 'tooManyElements'
   | 'tooManyPoints'
   | 'notUtf8'
   | 'malformed'

@@ -7,8 +7,9 @@ import {
 import { assertBoundaryFileSize, BoundaryFileError, type Boundary } from './boundary';
 import { readCsv } from './readCsv';
 import { readGeoJson } from './readGeoJson';
+import { readGpx } from './readGpx';
+import { readKmlFeatures } from './readKml';
 import { extractKmlEntries } from './readKmz';
-import { readGpxFeatures, readKmlFeatures } from './readXml';
 
 function decodeText(bytes: Uint8Array): string {
   try {
@@ -29,7 +30,7 @@ function readByExtension(fileName: string, bytes: Uint8Array): Boundary[] {
     case '.kmz':
       return readFeatures(extractKmlEntries(bytes).map(decodeText).flatMap(readKmlFeatures));
     case '.gpx':
-      return readFeatures(readGpxFeatures(decodeText(bytes)));
+      return readGpx(decodeText(bytes));
     case '.geojson':
     case '.json':
       return readGeoJson(JSON.parse(decodeText(bytes)));

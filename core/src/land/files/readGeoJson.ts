@@ -70,8 +70,6 @@ function collectShapes(value: unknown, properties: Properties = {}): Shape[] {
     case 'LineString':
       return [createLine(node.coordinates)];
     case 'MultiLineString':
-      // A receiver starts a new segment of the same track after a pause or a lost signal.
-      if (properties._gpxType === 'trk') return [createLine(node.coordinates.flat())];
       return node.coordinates.map(createLine);
     case 'Point':
     case 'MultiPoint':

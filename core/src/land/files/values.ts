@@ -29,3 +29,12 @@ export function assertDegrees({ lat, lon }: LatLon, rowNumber?: number): void {
     { rowNumber },
   );
 }
+
+export function assertPosition(values: string[]): void {
+  if (values.length < 2 || values.length > 3 || !values.slice(0, 2).every(isDecimalNumber)) {
+    throw new BoundaryFileError(
+      'invalidCoordinates',
+      `A position must hold 2 or 3 decimal numbers, received "${values.slice(0, 4).join(',')}"`,
+    );
+  }
+}
