@@ -33,17 +33,11 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
 }
 
 function readOffsetMs(timeMs: number, timeZone: string): number {
-  const parts = getFormatter(timeZone).formatToParts(timeMs);
-  const getPart = (type: Intl.DateTimeFormatPartTypes): number =>
-    Number(parts.find((part) => part.type === type)?.value);
-  const wallClockMs = Date.UTC(
-    getPart('year'),
-    getPart('month') - 1,
-    getPart('day'),
-    // Some engines format midnight as hour 24 when `hour12` is false.
-    getPart('hour') % 24,
-    getPart('minute'),
-  );
+  // Engines differ in punctuation and in `formatToParts`, but not in the order of the en-US fields.
+  const fields = getFormatter(timeZone).format(timeMs).match(/\d+/g)?.map(Number) ?? [];
+  const [month = NaN, day, year = NaN, hour = NaN, minute] = fields;
+  // Some engines format midnight as hour 24 when `hour12` is false.
+  const wallClockMs = Date.UTC(year, month - 1, day, hour % 24, minute);
   return wallClockMs - Math.floor(timeMs / MINUTE_MS) * MINUTE_MS;
 }
 
