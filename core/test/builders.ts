@@ -13,7 +13,7 @@ export const SQUARE_POINTS = [
 /** Overrides by the offset in hours from the current hour. */
 export type HourOverrides = Record<number, Partial<ForecastHour>>;
 
-export function buildHour(overrides: Partial<ForecastHour> = {}): ForecastHour {
+function buildHour(overrides: Partial<ForecastHour> = {}): ForecastHour {
   return {
     time: '2027-01-07T03:00:00.000Z',
     tempC: 28,

@@ -3,7 +3,7 @@ import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { typography, useColors, type ColorName, type TextVariant } from '../theme';
 
 /** The limit of the system text scale in grids and charts, whose cells cannot grow. */
-export const COMPACT_MAX_FONT_SCALE = 1.15;
+const COMPACT_MAX_FONT_SCALE = 1.15;
 
 interface Props extends TextProps {
   variant?: TextVariant;

@@ -7,8 +7,8 @@ import { signInCodeSchema } from './signInLink';
 export const languageSchema = z.enum(['th', 'en']);
 export type Language = z.infer<typeof languageSchema>;
 
-export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
-export const displayNameSchema = createTextSchema(1, MAX_DISPLAY_NAME_LENGTH);
+const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
+const displayNameSchema = createTextSchema(1, MAX_DISPLAY_NAME_LENGTH);
 
 export const userSchema = z.object({
   id: idSchema,

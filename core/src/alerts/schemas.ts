@@ -11,7 +11,7 @@ export const CURRENT_LOCATION_ID = 'current';
 /** The Android notification channel that the app creates and the server addresses. */
 export const ALERT_CHANNEL_ID = 'alerts';
 
-export const alertTypeSchema = z.enum(ALERT_TYPES);
+const alertTypeSchema = z.enum(ALERT_TYPES);
 const alertPlotIdSchema = z.union([z.literal(CURRENT_LOCATION_ID), idSchema]);
 
 export const alertRuleInputSchema = z

@@ -1,5 +1,5 @@
 export const MEGABYTE = 1024 * 1024;
-export const MAX_JSON_BODY_BYTES = MEGABYTE;
+export const MAX_JSON_BODY_BYTES = 1 * MEGABYTE;
 
 /** Allows `maxCount` events for one subject in each window of `windowMs`. */
 export interface RateLimit {

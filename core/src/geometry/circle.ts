@@ -3,8 +3,8 @@ import { toDegrees, toRadians, wrapLongitude, type LatLon } from './coordinates'
 import { EARTH_RADIUS_M } from './distance';
 
 const CIRCLE_VERTEX_COUNT = 64;
-export const MIN_RADIUS_M = 10;
-export const MAX_RADIUS_M = 50_000;
+const MIN_RADIUS_M = 10;
+const MAX_RADIUS_M = 50_000;
 
 export const radiusSchema = z.number().min(MIN_RADIUS_M).max(MAX_RADIUS_M);
 

@@ -13,7 +13,6 @@ export const plotDetailsSchema = z.object({
   name: createTextSchema(1, MAX_PLOT_NAME_LENGTH),
   cropNote: createTextSchema(0, MAX_CROP_NOTE_LENGTH).nullish(),
 });
-export type PlotDetails = z.infer<typeof plotDetailsSchema>;
 
 /** A pin or a circle has its centre as the only point. */
 export const plotShapeSchema = z.object({

@@ -56,7 +56,7 @@ export function listCachedFeeds(queryClient: QueryClient, scope: string): Cached
 }
 
 /** Returns whether the server lists `post` in its author's own feed for `filter`. */
-export function isInOwnFeed(post: FeedPost, filter: FeedFilter): boolean {
+function isInOwnFeed(post: FeedPost, filter: FeedFilter): boolean {
   if (filter.following || (filter.authorId && filter.authorId !== post.authorId)) return false;
   const center = getPostPoint(filter);
   const point = getPostPoint(post);

@@ -35,7 +35,7 @@ function isIssuedBy(certificate: X509Certificate, issuer: X509Certificate): bool
 }
 
 /** Apple's root also signs developers' certificates. The OIDs single out the App Store's own. */
-export function assertTrustedChain(
+function assertTrustedChain(
   { leaf, intermediate, root }: CertificateChain,
   signedAtMs: number,
 ): void {
