@@ -1,5 +1,6 @@
 import { clampNumber } from '@dinfa/core';
 import type { TileLayer } from '@dinfa/mobile/state/dependencies/map';
+import { TILE_LAYER_OPACITY } from '@dinfa/mobile/theme';
 import type { ReactNode } from 'react';
 import { toMercatorY, type Camera, type Size } from './mapCamera';
 
@@ -30,7 +31,7 @@ export function PreviewTileLayer(props: Props): ReactNode {
   );
 
   return Array.from(new Set([...preloadedUrlTemplates, urlTemplate]), (template) => (
-    <g key={template} opacity={template === urlTemplate ? 1 : 0}>
+    <g key={template} opacity={template === urlTemplate ? TILE_LAYER_OPACITY : 0}>
       {tiles.map(({ x, y }) => (
         <image
           key={`${zoom}/${x}/${y}`}

@@ -11,7 +11,7 @@ export interface Credentials {
 }
 
 interface RequestOptions {
-  method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  method?: 'GET' | 'HEAD' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
   query?: Record<string, string | number | boolean | null | undefined>;
   /** Sent as multipart when it is a `FormData`, otherwise as JSON. */
@@ -80,7 +80,8 @@ export class HttpClient {
         signal: abortController.signal,
       });
       const { status } = response;
-      return { status, body: status === 204 ? undefined : await response.json() };
+      const hasBody = status !== 204 && method !== 'HEAD';
+      return { status, body: hasBody ? await response.json() : undefined };
     } catch (cause) {
       throw new NetworkError(`${method} ${path} got no JSON response`, { cause });
     } finally {

@@ -10,6 +10,10 @@ export const satelliteMessages = defineMessages({
     pause: 'Pause',
     frameTime: 'Image time',
     unavailable: 'Imagery unavailable',
+    frameStatuses: {
+      pending: 'Loading clouds',
+      error: 'Clouds did not load. The sky may not be clear.',
+    },
     notCovered: 'No satellite covers this location',
     notCoveredHint: 'Images cover East and Southeast Asia, Oceania and the Americas.',
     legend: { low: 'Low cloud', high: 'High cloud', thick: 'Thick cloud', storm: 'Storm cloud' },
@@ -25,6 +29,7 @@ export const satelliteMessages = defineMessages({
     pause: 'หยุดชั่วคราว',
     frameTime: 'เวลาของภาพ',
     unavailable: 'ภาพดาวเทียมไม่พร้อมใช้งาน',
+    frameStatuses: { pending: 'กำลังโหลดภาพเมฆ', error: 'โหลดภาพเมฆไม่ได้ ฟ้าจริงอาจไม่โปร่ง' },
     notCovered: 'ไม่มีดาวเทียมครอบคลุมตำแหน่งนี้',
     notCoveredHint: 'มีภาพสำหรับเอเชียตะวันออก เอเชียตะวันออกเฉียงใต้ โอเชียเนีย และทวีปอเมริกา',
     legend: { low: 'เมฆต่ำ', high: 'เมฆสูง', thick: 'เมฆหนา', storm: 'เมฆพายุ' },

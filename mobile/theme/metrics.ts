@@ -10,6 +10,9 @@ export const shadows = {
 
 export const mapStrokeWidths = { casing: 6, shape: 3 } as const;
 
+/** Keeps roads and place names readable beneath thick cloud. */
+export const TILE_LAYER_OPACITY = 0.75;
+
 export const MIN_TOUCH_SIZE = 48;
 
 export const HEADER_HEIGHT = 68;

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { UrlTile } from 'react-native-maps';
 import type { TileLayer } from '../../state/dependencies/map';
+import { TILE_LAYER_OPACITY } from '../../theme';
 
 /** Below the shapes. */
 const Z_INDEX = 1;
@@ -20,7 +21,7 @@ export function GoogleTileLayer({
     <UrlTile
       key={template}
       urlTemplate={template}
-      opacity={template === urlTemplate ? 1 : 0}
+      opacity={template === urlTemplate ? TILE_LAYER_OPACITY : 0}
       maximumZ={maxZoom}
       zIndex={Z_INDEX}
     />

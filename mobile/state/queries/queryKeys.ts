@@ -16,6 +16,7 @@ export const QUERY_STORAGE_BUDGETS = {
   notificationPermission: 0,
   deviceReport: 0,
   satelliteFrames: 0,
+  satelliteTile: 0,
   feed: 300 * KILOBYTE,
   post: 50 * KILOBYTE,
   comments: 100 * KILOBYTE,

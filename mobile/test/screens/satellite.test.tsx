@@ -37,6 +37,14 @@ function dragSlider(...frameIndexes: number[]) {
   });
 }
 
+it('does not present a frame whose tiles fail as clear sky', async () => {
+  phone.backend.failures.checkTile = new ApiError(503, 'service_unavailable', '');
+
+  await launchApp(phone, '/satellite');
+
+  expect(await screen.findByText(/^Clouds did not load/)).toBeOnTheScreen();
+});
+
 describe('with frames', () => {
   beforeEach(() => launchApp(phone, '/satellite'));
 

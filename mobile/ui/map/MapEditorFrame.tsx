@@ -3,18 +3,18 @@ import { GpsFixIcon } from 'phosphor-react-native/src/icons/GpsFix';
 import { KeyboardIcon } from 'phosphor-react-native/src/icons/Keyboard';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { mapMessages } from '../../i18n/map';
 import { useMessages } from '../../i18n/messages';
 import type { Position } from '../../state/dependencies/geolocation';
 import type { VertexEditor } from '../../state/map/useVertexEditor';
-import { createThemedStyles, radii, shadows, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { IconButton } from '../IconButton';
 import { Row } from '../Layout';
 import { useLocateAction } from '../location/useLocateAction';
-import { Text } from '../Text';
 import { CoordinatesForm, type TypedPointsHandler } from './CoordinatesForm';
 import { MapArea } from './MapArea';
+import { MapHint } from './MapHint';
 import { MapPanel } from './MapPanel';
 
 interface Props {
@@ -36,7 +36,6 @@ export function MapEditorFrame({
   onTypedPoints,
   children,
 }: Props): ReactNode {
-  const styles = useStyles();
   const messages = useMessages(mapMessages);
   const locate = useLocateAction(onLocated);
   const [isTyping, setIsTyping] = useState(false);
@@ -45,11 +44,7 @@ export function MapEditorFrame({
     <>
       <MapArea>
         {children}
-        <View style={styles.hint}>
-          <Text variant="smallLabel" color="heading" isCentered>
-            {hint}
-          </Text>
-        </View>
+        <MapHint message={hint} />
         <Row gap="sm" style={styles.buttons}>
           {selectedIndex !== null && (
             <IconButton
@@ -94,17 +89,7 @@ export function MapEditorFrame({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  hint: {
-    alignSelf: 'center',
-    margin: spacing.md,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.cell,
-    backgroundColor: colors.card,
-    boxShadow: shadows.floating,
-    pointerEvents: 'none',
-  },
+const styles = StyleSheet.create({
   // On the right, because Google's logo must stay visible on the left.
   buttons: { position: 'absolute', right: spacing.md, bottom: spacing.md },
-}));
+});

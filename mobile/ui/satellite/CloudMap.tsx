@@ -16,6 +16,7 @@ import type { MapMarker, MapProps } from '../../state/dependencies/map';
 import type { ListedPlot } from '../../state/plots/plotWrites';
 import { useServices } from '../../state/ServicesProvider';
 import { createOutlineShapes } from '../map/vertexOverlays';
+import { FrameStatusHint } from './FrameStatusHint';
 
 /** About 440 km, which holds the clouds that can arrive within a few hours. */
 const VIEW_SPAN_DEG = 4;
@@ -69,18 +70,21 @@ export function CloudMap({
   }, [center, plots, pinLabel]);
 
   return (
-    <MapView
-      {...mapProps}
-      baseLayer="standard"
-      accessibilityLabel={messages.map}
-      focusRegion={region}
-      shapes={shapes}
-      markers={markers}
-      tileLayer={{
-        urlTemplate: frame.tileUrlTemplate,
-        preloadedUrlTemplates: preloadedFrames?.map(({ tileUrlTemplate }) => tileUrlTemplate),
-        maxZoom: MAX_SATELLITE_TILE_ZOOM,
-      }}
-    />
+    <>
+      <MapView
+        {...mapProps}
+        baseLayer="standard"
+        accessibilityLabel={messages.map}
+        focusRegion={region}
+        shapes={shapes}
+        markers={markers}
+        tileLayer={{
+          urlTemplate: frame.tileUrlTemplate,
+          preloadedUrlTemplates: preloadedFrames?.map(({ tileUrlTemplate }) => tileUrlTemplate),
+          maxZoom: MAX_SATELLITE_TILE_ZOOM,
+        }}
+      />
+      <FrameStatusHint frame={frame} point={region} />
+    </>
   );
 }

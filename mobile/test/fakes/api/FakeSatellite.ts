@@ -17,6 +17,7 @@ export class FakeSatellite {
 
   createApi(): SatelliteApi {
     return {
+      checkTile: async () => {},
       listSatelliteFrames: async () => ({ frames: this.isCovered ? this.listFrames() : [] }),
     };
   }
