@@ -1,17 +1,20 @@
 import 'reflect-metadata';
 import { MAX_JSON_BODY_BYTES, MINUTE_MS } from '@dinfa/core';
 import compression from '@fastify/compress';
-import multipart from '@fastify/multipart';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import { AppModule } from './app.module';
 import { migrateDatabase } from './database/migrate';
 import type { ServerDependencies } from './dependencies';
+import { ForecastController } from './forecast/forecast.controller';
+import { registerCacheHitHandlers } from './http/cache-hits';
 import { ErrorFilter } from './http/error.filter';
 import { registerOpenApiRoute } from './http/openapi';
 import { registerRequestLog } from './http/request-log';
 import { registerSecurityHeaders } from './http/security-headers';
-import { createValidationPipe } from './http/validation';
+import { ValidationPipe } from './http/validation.pipe';
+import { acceptMultipartBodies } from './media/read-upload';
+import { SatelliteController } from './satellite/satellite.controller';
 
 /** Long enough for a photo upload on a weak signal. */
 const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
@@ -35,12 +38,14 @@ export async function createServer(
     adapter,
     { logger: ['error'], abortOnError: false },
   );
-  registerSecurityHeaders(adapter.getInstance());
-  app.useGlobalPipes(createValidationPipe());
+  const fastify = adapter.getInstance();
+  registerSecurityHeaders(fastify);
+  app.useGlobalPipes(new ValidationPipe());
   app.useGlobalFilters(new ErrorFilter(logger));
   await app.register(compression, { encodings: ['gzip'], globalDecompression: false });
-  await app.register(multipart);
-  registerRequestLog(adapter.getInstance(), logger);
+  acceptMultipartBodies(fastify);
+  registerRequestLog(fastify, logger);
+  registerCacheHitHandlers(fastify, [app.get(ForecastController), app.get(SatelliteController)]);
   registerOpenApiRoute(app);
   return app;
 }

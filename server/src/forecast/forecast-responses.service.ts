@@ -41,19 +41,19 @@ export class ForecastResponsesService {
     private readonly clock: Clock,
   ) {}
 
-  /** `getClientIp` is called only on a miss, because it parses the proxy headers. */
-  async getResponse(point: LatLon, getClientIp: () => string): Promise<EncodedJson> {
-    const placeKey = this.forecasts.getPlaceKey(point);
-    const nowMs = this.clock.getNow().getTime();
-    const cachedResponse = this.responses.get(placeKey);
-    if (cachedResponse && cachedResponse.expiresAtMs > nowMs) return cachedResponse;
+  findResponse(point: LatLon): EncodedJson | undefined {
+    const response = this.responses.get(this.forecasts.getPlaceKey(point));
+    return response && response.expiresAtMs > this.clock.getNow().getTime() ? response : undefined;
+  }
 
-    const forecast = await this.forecasts.getForecast(point, getClientIp());
+  async createResponse(point: LatLon, clientIp: string): Promise<EncodedJson> {
+    const nowMs = this.clock.getNow().getTime();
+    const forecast = await this.forecasts.getForecast(point, clientIp);
     // Copied, because zlib returns a view that keeps a 16 KB allocation in memory.
     const gzipBody = Buffer.from(new Uint8Array(gzipSync(JSON.stringify(forecast))).buffer);
     const etag = `W/"${hash('sha1', gzipBody, 'base64url')}"`;
     const response = { gzipBody, etag, expiresAtMs: getExpiryMs(forecast, nowMs) };
-    this.responses.set(placeKey, response);
+    this.responses.set(forecast.placeKey, response);
     return response;
   }
 }

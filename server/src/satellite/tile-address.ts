@@ -25,7 +25,10 @@ export const tileAddressSchema = z
   });
 export type TileAddress = z.infer<typeof tileAddressSchema>;
 
-export function createTileKey(tile: TileAddress): string {
+/** A tile's address as the unvalidated text of the path. */
+export type TileParams = Record<keyof TileAddress, string>;
+
+export function createTileKey(tile: TileAddress | TileParams): string {
   return `${tile.layer}/${tile.timeMs}/${tile.z}/${tile.x}/${tile.y}`;
 }
 

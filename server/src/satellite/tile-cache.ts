@@ -33,6 +33,10 @@ export class TileCache {
     });
   }
 
+  findTile(key: string): Buffer | null {
+    return this.entries.get(key)?.bytes ?? null;
+  }
+
   async getTile(tile: TileAddress, loadTile: TileLoader): Promise<Buffer | null> {
     return (await this.entries.forceFetch(createTileKey(tile), { context: loadTile })).bytes;
   }

@@ -6,7 +6,7 @@ import { ApiError, createNotFoundError } from '../http/api-error';
 import { RateLimitsService } from '../rate-limits/rate-limits.service';
 import { FramesService } from './frames.service';
 import { SatelliteSource } from './satellite-source';
-import { createTileKey, findSourceTile, type TileAddress } from './tile-address';
+import { createTileKey, findSourceTile, type TileAddress, type TileParams } from './tile-address';
 import { TileCache } from './tile-cache';
 import { decodeSourceTile, encodeTile } from './tile-image';
 
@@ -25,19 +25,22 @@ export class TilesService {
     this.pngs = new TileCache(CACHE_BYTES.satellitePngs, clock);
   }
 
-  /** `getClientIp` parses proxy headers, so it is called only when the source is needed. */
-  async getTilePng(tile: TileAddress, getClientIp: () => string): Promise<Buffer> {
-    const png = await this.pngs.getTile(tile, () => this.renderTile(tile, getClientIp));
+  findCachedPng(params: TileParams): Buffer | null {
+    return this.pngs.findTile(createTileKey(params));
+  }
+
+  async getTilePng(tile: TileAddress, clientIp: string): Promise<Buffer> {
+    const png = await this.pngs.getTile(tile, () => this.renderTile(tile, clientIp));
     if (!png) throw createNotFoundError('Tile', createTileKey(tile));
     return png;
   }
 
-  private async renderTile(tile: TileAddress, getClientIp: () => string): Promise<Buffer | null> {
+  private async renderTile(tile: TileAddress, clientIp: string): Promise<Buffer | null> {
     const timesMs = await this.frames.listAvailableTimes(tile.layer);
     if (!timesMs.includes(tile.timeMs)) throw createNotFoundError('Frame', String(tile.timeMs));
     const sourceTile = findSourceTile(tile);
     const pixels = await this.sourcePixels.getTile(sourceTile, () =>
-      this.downloadPixels(sourceTile, getClientIp()),
+      this.downloadPixels(sourceTile, clientIp),
     );
     return pixels && encodeTile(pixels, tile);
   }

@@ -238,3 +238,17 @@ describe('a storage failure', () => {
     expect(server.mediaStorage.files.size).toBe(0);
   });
 });
+
+const FILE_PART_HEAD = '--x\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n';
+
+it.for([
+  ['no boundary', 'multipart/form-data', '--x--'],
+  ['no part', 'multipart/form-data; boundary=x', '--x--'],
+  ['no delimiter', 'multipart/form-data; boundary=x', 'text'],
+  ['an unfinished file', 'multipart/form-data; boundary=x', `${FILE_PART_HEAD}bytes`],
+])('refuses a form with %s', async ([, contentType, body], { server }) => {
+  const { token } = await server.signIn();
+  const headers = { authorization: `Bearer ${token}`, 'content-type': contentType };
+
+  expect((await fetch(`${server.url}/media`, { method: 'POST', headers, body })).status).toBe(400);
+});
