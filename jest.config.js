@@ -31,6 +31,8 @@ export default {
   // With a cold transform cache, the first test of a file compiles the whole app.
   testTimeout: 240_000,
   maxWorkers: 2,
+  // A worker grows with each file that loads the app, so it is restarted above this size.
+  workerIdleMemoryLimit: '800MB',
   projects: [
     defineProject('android', 'android', 'mobile/test/**/*.test.{ts,tsx}'),
     // Only the tests that render can differ by platform.
