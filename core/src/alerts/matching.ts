@@ -1,9 +1,7 @@
-import { getItem, roundNumber } from '../common';
+import { getItem, HOURS_PER_DAY, roundNumber } from '../common';
 import { getWeatherCondition, type Forecast, type ForecastHour } from '../forecast';
 import type { AlertRuleInput } from './schemas';
 import { ALERT_HORIZON_H, DEFAULT_TEMPERATURE_WINDOW_H } from './thresholds';
-
-const HOURS_PER_DAY = 24;
 
 export type AlertCondition = Pick<AlertRuleInput, 'type' | 'threshold' | 'windowH'>;
 

@@ -1,4 +1,4 @@
-import { getItem } from '../common';
+import { getItem, HOURS_PER_DAY } from '../common';
 import { blendTemperatures, MODEL_COUNT, type ModelTemperatures } from './blend';
 import {
   debiasModels,
@@ -12,7 +12,6 @@ import { addSample, createRegression, predictTarget, type Regression } from './r
 
 export const CORRECTED_HOUR_COUNT = 48;
 
-const HOURS_PER_DAY = 24;
 const FEATURE_COUNT = MODEL_COUNT + 4;
 const MIN_OBSERVATION_COUNT = 7 * HOURS_PER_DAY;
 const ERROR_MEMORY_H = 14 * HOURS_PER_DAY;

@@ -1,4 +1,4 @@
-import { getItem, groupHoursByDay, type ForecastHour } from '@dinfa/core';
+import { getItem, groupHoursByDay, HOURS_PER_DAY, type ForecastHour } from '@dinfa/core';
 import { memo, useImperativeHandle, useMemo, useRef, type ReactNode, type Ref } from 'react';
 import {
   FlatList,
@@ -12,7 +12,6 @@ import { ChartAxes } from './ChartAxes';
 import { AXIS_WIDTH, CHART_HEIGHT, createWeekScales } from './chartLayout';
 import { DayChart } from './DayChart';
 
-const HOURS_PER_DAY = 24;
 const SCROLL_EVENT_INTERVAL_MS = 100;
 
 interface DaySegment {
